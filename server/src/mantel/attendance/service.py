@@ -1,0 +1,79 @@
+"""Reading attendance."""
+
+from typing import Any
+
+from sqlalchemy import Select, or_, select
+from sqlalchemy.orm import Session
+
+from mantel.attendance.models import Attendance
+from mantel.attendance.schemas import AttendanceFilter, AttendanceResponse
+from mantel.auth.models import Role, User
+from mantel.classrooms.service import get_classroom, select_assigned_classroom_ids
+from mantel.core.errors import InvalidFieldError
+from mantel.students.models import Student
+from mantel.students.visibility import get_visible_student, select_visible_students
+
+MAX_RANGE_DAYS = 366
+
+
+def select_visible_attendance(user: User) -> Select[*tuple[Any, ...]]:
+    statement = (
+        select(
+            Attendance.student_id,
+            Student.name.label("student_name"),
+            Attendance.classroom_id,
+            Attendance.date,
+            Attendance.state,
+            Attendance.recorded_by,
+            Attendance.updated_at,
+        )
+        .join(Student)
+        .where(Attendance.school_id == user.school_id)
+    )
+    match user.role:
+        case Role.ADMIN:
+            return statement
+        case Role.MONITOR:
+            # The two classrooms differ for a record written before the student moved.
+            classroom_ids = select_assigned_classroom_ids(user)
+            return statement.where(
+                or_(
+                    Attendance.classroom_id.in_(classroom_ids),
+                    Student.classroom_id.in_(classroom_ids),
+                )
+            )
+        case Role.PARENT:
+            child_ids = select_visible_students(user).with_only_columns(Student.id)
+            return statement.where(Attendance.student_id.in_(child_ids))
+
+
+def list_attendance(
+    session: Session, user: User, filters: AttendanceFilter
+) -> list[AttendanceResponse]:
+    validate_filters(filters)
+    statement = (
+        select_visible_attendance(user)
+        .where(Attendance.date.between(filters.start_date, filters.end_date))
+        .order_by(Attendance.date, Student.name)
+    )
+    if filters.classroom_id is not None:
+        classroom = get_classroom(session, user, filters.classroom_id)
+        statement = statement.where(Attendance.classroom_id == classroom.id)
+    if filters.student_id is not None:
+        student = get_visible_student(session, user, filters.student_id)
+        statement = statement.where(Attendance.student_id == student.id)
+    return [AttendanceResponse(**row) for row in session.execute(statement).mappings()]
+
+
+def validate_filters(filters: AttendanceFilter) -> None:
+    day_count = (filters.end_date - filters.start_date).days + 1
+    if not 1 <= day_count <= MAX_RANGE_DAYS:
+        raise InvalidFieldError(
+            "endDate",
+            "out_of_range",
+            f"startDate to endDate must span 1 to {MAX_RANGE_DAYS} days, got {day_count}",
+        )
+    if day_count > 1 and filters.classroom_id is None and filters.student_id is None:
+        raise InvalidFieldError(
+            "classroomId", "required", "classroomId or studentId is required for several days"
+        )

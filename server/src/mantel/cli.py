@@ -1,0 +1,88 @@
+"""Operator commands: the `mantel` executable."""
+
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from typing import Any
+
+import click
+from pydantic import TypeAdapter, ValidationError
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.orm import Session
+
+from mantel.auth.models import Role
+from mantel.core.clock import Clock, get_system_time
+from mantel.core.database import Database, describe_unreachable_database
+from mantel.core.errors import DomainError
+from mantel.core.schemas import Email, Name
+from mantel.core.settings import DatabaseSettings, load_settings
+from mantel.migrations.runner import upgrade_database
+from mantel.schools import service as schools_service
+from mantel.schools.schemas import SchoolCode, TimezoneName
+from mantel.staff import invitations
+
+
+@contextmanager
+def open_session() -> Iterator[Session]:
+    """Yield a session that commits on success, and report failures as one line."""
+    settings = load_settings(DatabaseSettings)
+    database = Database(settings)
+    try:
+        with database.create_session() as session:
+            yield session
+            session.commit()
+    except OperationalError:
+        raise click.ClickException(describe_unreachable_database(settings.database_url)) from None
+    except DomainError as error:
+        raise click.ClickException(error.message) from None
+    finally:
+        database.engine.dispose()
+
+
+def build_validator(field_type: Any) -> Callable[[click.Context, click.Parameter, str], object]:
+    """Return a Click callback that validates a value as the Pydantic type `field_type`."""
+
+    def validate_value(_context: click.Context, _parameter: click.Parameter, value: str) -> object:
+        try:
+            return TypeAdapter(field_type).validate_python(value)
+        except ValidationError as error:
+            raise click.BadParameter(f"{value!r}: {error.errors()[0]['msg']}") from None
+
+    return validate_value
+
+
+@click.group(context_settings={"obj": get_system_time})
+def cli() -> None:
+    """Operate a Mantel deployment. Every command reads DATABASE_URL."""
+
+
+@cli.command("migrate")
+def migrate_database() -> None:
+    """Upgrade the database to the latest schema."""
+    with open_session() as session:
+        upgrade_database(session.connection())
+    click.echo("The database schema is up to date.")
+
+
+@cli.command("create-school")
+@click.option("--name", required=True, callback=build_validator(Name))
+@click.option(
+    "--code", required=True, callback=build_validator(SchoolCode), help="6 letters or digits."
+)
+@click.option(
+    "--timezone",
+    required=True,
+    callback=build_validator(TimezoneName),
+    help="IANA name, such as Europe/Madrid.",
+)
+@click.option("--admin-email", required=True, callback=build_validator(Email))
+@click.pass_obj
+def create_school(clock: Clock, name: str, code: str, timezone: str, admin_email: str) -> None:
+    """Create an enrolled school and print its first admin's invitation code."""
+    with open_session() as session:
+        school = schools_service.add_school(session, name, code, timezone)
+        invitation = invitations.add_invitation(
+            session, school.id, admin_email, Role.ADMIN, clock()
+        )
+        invitation_code = invitations.issue_invitation_code(invitation)
+    click.echo(f"Created {name} with school code {code}.")
+    click.echo(f"Invitation code for {admin_email}: {invitation_code}")

@@ -1,0 +1,50 @@
+"""The base schema and the field types that several features share."""
+
+from datetime import date
+from typing import Annotated
+
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
+from pydantic.alias_generators import to_camel
+
+from mantel.core.codes import normalize_code
+
+MAX_NAME_LENGTH = 200
+
+# PostgreSQL cannot store NUL, so every text field uses one of these patterns.
+SINGLE_LINE_PATTERN = r"^[^\x00-\x1f]*$"
+MULTILINE_PATTERN = r"^[^\x00]*$"
+EMAIL_PART_PATTERN = r'[^\x00-\x1f\s@<>(),;:"\[\]\\]+'
+
+SingleLineText = Annotated[
+    str, StringConstraints(strip_whitespace=True, pattern=SINGLE_LINE_PATTERN)
+]
+MultilineText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=MULTILINE_PATTERN)]
+Name = Annotated[SingleLineText, Field(min_length=1, max_length=MAX_NAME_LENGTH)]
+Code = Annotated[MultilineText, Field(min_length=1, max_length=64), AfterValidator(normalize_code)]
+Email = Annotated[
+    str,
+    StringConstraints(
+        strip_whitespace=True,
+        to_lower=True,
+        max_length=254,
+        pattern=rf"^{EMAIL_PART_PATTERN}@{EMAIL_PART_PATTERN}\.{EMAIL_PART_PATTERN}$",
+    ),
+]
+Month = Annotated[str, StringConstraints(pattern=r"^20[0-9]{2}-(0[1-9]|1[0-2])$")]
+SchoolDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2099, 12, 31))]
+
+
+class Schema(BaseModel):
+    """snake_case in Python, camelCase in JSON."""
+
+    model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, from_attributes=True)
+
+
+class EmptyResponse(Schema):
+    pass
+
+
+class ErrorResponse(Schema):
+    code: str
+    message: str
+    field_errors: dict[str, str] | None = None

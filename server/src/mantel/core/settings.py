@@ -1,0 +1,39 @@
+from typing import Annotated, TypeVar
+
+from pydantic import Field, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+
+
+class DatabaseSettings(BaseSettings):
+    """The environment variables that the operator commands need."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, extra="ignore")
+
+    database_url: Annotated[str, Field(pattern=r"^postgres(ql)?(\+psycopg)?://")]
+    database_pool_size: Annotated[int, Field(ge=1, le=30)] = 10
+
+
+class Settings(DatabaseSettings):
+    """The environment variables of the API and the worker."""
+
+    redis_url: str
+    jwt_secret: Annotated[SecretStr, Field(min_length=32)]
+    cors_origins: list[str] = []
+
+    @property
+    def socket_channel(self) -> str:
+        # Redis pub/sub ignores the database index, so the channel name separates deployments.
+        return f"mantel-socketio-{make_url(self.database_url).database}"
+
+
+SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read `settings_class` from the environment, or exit naming each invalid variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit(f"Invalid environment. {'; '.join(problems)}") from None

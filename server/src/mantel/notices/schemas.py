@@ -1,0 +1,59 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from mantel.auth.models import Role
+from mantel.core.pagination import PageFilter
+from mantel.core.schemas import MultilineText, Schema, SingleLineText
+from mantel.notices.models import NoticeCategory, NoticeType, TargetType
+
+MAX_TITLE_LENGTH = 80
+MAX_SCHOOL_BODY_LENGTH = 2000
+MAX_DINING_BODY_LENGTH = 500
+
+
+class NoticeCreate(Schema):
+    """A request that repeats an `id` returns the stored notice and sends nothing.
+
+    A dining note needs a `category` or a `body`. A school notice needs a `title` and a `body`.
+    `targetId` is optional when `targetType` is `school`.
+    """
+
+    id: UUID | None = None
+    type: NoticeType
+    target_type: TargetType
+    target_id: UUID | None = None
+    category: NoticeCategory | None = None
+    title: Annotated[SingleLineText, Field(max_length=MAX_TITLE_LENGTH)] = ""
+    body: Annotated[MultilineText, Field(max_length=MAX_SCHOOL_BODY_LENGTH)] = ""
+
+
+class NoticeFilter(PageFilter):
+    type: NoticeType | None = None
+
+
+class NoticeResponse(Schema):
+    """`readAt` is set for parents only; `recipientCount` and `readCount` for staff only."""
+
+    id: UUID
+    school_id: UUID
+    type: NoticeType
+    target_type: TargetType
+    target_id: UUID
+    target_name: str
+    category: NoticeCategory | None
+    title: str
+    body: str
+    sender_id: UUID | None
+    sender_role: Role
+    sent_at: datetime
+    read_at: datetime | None = None
+    recipient_count: int | None = None
+    read_count: int | None = None
+
+
+class NoticePage(Schema):
+    items: list[NoticeResponse]
+    next_cursor: str | None

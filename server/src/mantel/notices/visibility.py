@@ -1,0 +1,77 @@
+"""Who receives a notice, and who may still see it."""
+
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, exists, func, select
+
+from mantel.auth.models import AuthSession, Role, User
+from mantel.auth.sessions import select_active_sessions
+from mantel.notices.models import Notice, NoticeRecipient
+from mantel.schools.models import School
+from mantel.students.models import Student, StudentParent
+
+NOTICE_COLUMNS = (
+    Notice.id,
+    Notice.school_id,
+    Notice.type,
+    Notice.target_type,
+    Notice.target_id,
+    Notice.target_name,
+    Notice.category,
+    Notice.title,
+    Notice.body,
+    Notice.sender_id,
+    Notice.sender_role,
+    Notice.sent_at,
+)
+
+# True while the target is one of the recipient's children, their classroom, or the school.
+IS_RECIPIENT_IN_TARGET: ColumnElement[bool] = (
+    Notice.target_id == Notice.school_id
+) | exists().where(
+    StudentParent.user_id == NoticeRecipient.user_id,
+    StudentParent.student_id == Student.id,
+    ~Student.archived,
+    Notice.target_id.in_([Student.id, Student.classroom_id]),
+)
+
+RECIPIENT_COUNT = (
+    select(func.count()).where(NoticeRecipient.notice_id == Notice.id).label("recipient_count")
+)
+READ_COUNT = (
+    select(func.count(NoticeRecipient.read_at))
+    .where(NoticeRecipient.notice_id == Notice.id)
+    .label("read_count")
+)
+
+
+def select_visible_notices(user: User) -> Select[*tuple[Any, ...]]:
+    """Select the `NoticeResponse` fields of every notice that `user` may see."""
+    statement = select(*NOTICE_COLUMNS).where(
+        Notice.school_id == user.school_id, Notice.retracted_at.is_(None)
+    )
+    match user.role:
+        case Role.ADMIN:
+            return statement.add_columns(RECIPIENT_COUNT, READ_COUNT)
+        case Role.MONITOR:
+            return statement.add_columns(RECIPIENT_COUNT, READ_COUNT).where(
+                Notice.sender_id == user.id
+            )
+        case Role.PARENT:
+            return (
+                statement.add_columns(NoticeRecipient.read_at)
+                .join(NoticeRecipient)
+                .where(NoticeRecipient.user_id == user.id, IS_RECIPIENT_IN_TARGET)
+            )
+
+
+def select_recipient_sessions(notice_id: UUID, now: datetime) -> Select[AuthSession]:
+    """Select the auth sessions that may receive events and pushes about the notice."""
+    return (
+        select_active_sessions(now)
+        .join(NoticeRecipient, NoticeRecipient.user_id == User.id)
+        .join(Notice, Notice.id == NoticeRecipient.notice_id)
+        .where(Notice.id == notice_id, School.enrolled, IS_RECIPIENT_IN_TARGET)
+    )

@@ -1,0 +1,38 @@
+from datetime import datetime
+
+from sqlalchemy.orm import Session
+
+from mantel.auth.models import Role, User
+from mantel.classrooms.service import list_classroom_summaries
+from mantel.profile.schemas import ProfileResponse, ProfileUpdate
+from mantel.schools.schemas import AdminSchoolResponse, SchoolResponse
+from mantel.students.service import list_students
+
+
+def get_profile(session: Session, user: User, now: datetime) -> ProfileResponse:
+    school_schema = AdminSchoolResponse if user.role is Role.ADMIN else SchoolResponse
+    return ProfileResponse(
+        id=user.id,
+        school_id=user.school_id,
+        role=user.role,
+        name=user.name,
+        email=user.email,
+        notifications_on=user.notifications_on,
+        locale=user.locale,
+        created_at=user.created_at,
+        school=school_schema.model_validate(user.school),
+        students=list_students(session, user) if user.role is Role.PARENT else [],
+        classrooms=list_classroom_summaries(session, user) if user.role is Role.MONITOR else [],
+        server_time=now,
+    )
+
+
+def update_profile(
+    session: Session, user: User, request: ProfileUpdate, now: datetime
+) -> ProfileResponse:
+    if request.notifications_on is not None:
+        user.notifications_on = request.notifications_on
+    if request.locale is not None:
+        user.locale = request.locale
+    session.commit()
+    return get_profile(session, user, now)

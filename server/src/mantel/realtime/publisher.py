@@ -1,0 +1,41 @@
+from collections.abc import Collection, Mapping
+from uuid import UUID
+
+import socketio
+
+from mantel.core.settings import Settings
+
+PUBLISH_TIMEOUT_SECONDS = 0.25
+
+
+def get_session_room(auth_session_id: UUID) -> str:
+    return f"session:{auth_session_id}"
+
+
+class RealtimePublisher:
+    """Emits Socket.IO events to the sockets of every API process, through Redis.
+
+    A socket is only in the room of its auth session, and callers select the sessions from the
+    database for each event. Access therefore never depends on a room update, which a Redis
+    outage would lose. During an outage events are dropped; the app refetches to catch up.
+    """
+
+    def __init__(self, settings: Settings) -> None:
+        self._manager = socketio.RedisManager(
+            settings.redis_url,
+            channel=settings.socket_channel,
+            write_only=True,
+            redis_options={
+                "socket_timeout": PUBLISH_TIMEOUT_SECONDS,
+                "socket_connect_timeout": PUBLISH_TIMEOUT_SECONDS,
+            },
+        )
+
+    def emit_event(
+        self, event_name: str, payload: Mapping[str, object], auth_session_ids: Collection[UUID]
+    ) -> None:
+        # python-socketio broadcasts to every client of every school when `to` is empty.
+        if not auth_session_ids:
+            return
+        rooms = [get_session_room(auth_session_id) for auth_session_id in auth_session_ids]
+        self._manager.emit(event_name, payload, to=rooms)
