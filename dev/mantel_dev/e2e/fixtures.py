@@ -1,0 +1,55 @@
+"""Routes through which Playwright sets up what the public API cannot, and reads the fakes."""
+
+from typing import Any
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from mantel.auth.models import Role
+from mantel.auth.sessions import issue_token
+from mantel.core.dependencies import AppServices, DatabaseSession
+from mantel.core.schemas import Schema
+from mantel.schools.models import School
+from mantel.schools.schemas import AdminSchoolResponse
+from mantel.students.models import Student
+from mantel.students.parent_links import add_parent_link
+from mantel_dev import factories
+from mantel_dev.e2e.services import push_gateway
+
+router = APIRouter(prefix="/fixtures")
+
+
+class UserFixture(Schema):
+    role: Role
+    name: str
+    student_ids: list[UUID]
+
+
+@router.post("/schools")
+def create_school(session: DatabaseSession) -> AdminSchoolResponse:
+    school = factories.create_school(session, open_weekdays=[1, 2, 3, 4, 5, 6, 7])
+    return AdminSchoolResponse.model_validate(school)
+
+
+@router.post("/schools/{school_id}/unenrol")
+def unenrol_school(session: DatabaseSession, school_id: UUID) -> None:
+    session.get_one(School, school_id).enrolled = False
+    session.commit()
+
+
+@router.post("/schools/{school_id}/users")
+def create_user(
+    session: DatabaseSession, services: AppServices, school_id: UUID, fixture: UserFixture
+) -> dict[str, Any]:
+    school = session.get_one(School, school_id)
+    user = factories.create_user(session, school, fixture.role, name=fixture.name)
+    for student_id in fixture.student_ids:
+        add_parent_link(session, session.get_one(Student, student_id), user)
+    token = issue_token(session, services, user)
+    session.commit()
+    return {"id": user.id, "email": user.email, "token": token}
+
+
+@router.get("/pushes")
+def list_pushes() -> list[dict[str, Any]]:
+    return push_gateway.sends.read_entries()

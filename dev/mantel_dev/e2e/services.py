@@ -1,0 +1,7 @@
+from mantel.core.services import build_services
+from mantel_dev.fake_push_gateway import FakePushGateway
+from mantel_dev.settings import build_isolated_settings
+
+settings = build_isolated_settings("mantel_e2e", redis_index=2)
+push_gateway = FakePushGateway(settings)
+services = build_services(settings, push_gateway)

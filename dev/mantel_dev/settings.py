@@ -1,0 +1,39 @@
+from pathlib import Path
+
+from pydantic import Field, SecretStr
+from pydantic_settings import SettingsConfigDict
+from sqlalchemy import make_url
+
+from mantel.core.settings import Settings
+
+DEV_DIRECTORY = Path(__file__).resolve().parent.parent
+OUTPUT_DIRECTORY = DEV_DIRECTORY / ".output"
+
+
+class DevSettings(Settings):
+    """Defaults for local PostgreSQL and Redis. The root `.env` and the environment override."""
+
+    model_config = SettingsConfigDict(env_file=DEV_DIRECTORY.parent / ".env")
+
+    database_url: str = "postgresql:///mantel_dev"
+    redis_url: str = "redis://localhost:6379/0"
+    jwt_secret: SecretStr = SecretStr("development-only-secret-0123456789")
+    # Expo moves the browser preview to another port when 8081 is taken.
+    cors_origins: list[str] = Field(default_factory=lambda: ["*"])
+
+    def get_output_path(self, file_name: str) -> Path:
+        """Return a path that is private to this database's processes."""
+        directory = OUTPUT_DIRECTORY / str(make_url(self.database_url).database)
+        directory.mkdir(parents=True, exist_ok=True)
+        return directory / file_name
+
+
+def build_isolated_settings(database_name: str, redis_index: int) -> DevSettings:
+    """Return settings for another database and Redis index on the dev servers."""
+    settings = DevSettings()
+    database_url = make_url(settings.database_url).set(database=database_name)
+    redis_url = make_url(settings.redis_url).set(database=str(redis_index))
+    return DevSettings(
+        database_url=database_url.render_as_string(hide_password=False),
+        redis_url=redis_url.render_as_string(hide_password=False),
+    )
