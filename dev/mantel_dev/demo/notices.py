@@ -26,7 +26,7 @@ def create_demo_notices(session: Session, now: datetime) -> None:
         NoticeType.DINING: get_demo_user(session, "monitor"),
         NoticeType.SCHOOL: get_demo_user(session, "admin"),
     }
-    hugo, lucia = list_students(session, parent)
+    pablo, lucia = list_students(session, parent)
     requests_by_age = {
         timedelta(days=11): NoticeCreate(
             type=NoticeType.SCHOOL,
@@ -37,7 +37,7 @@ def create_demo_notices(session: Session, now: datetime) -> None:
         timedelta(days=5): NoticeCreate(
             type=NoticeType.DINING,
             target_type=TargetType.STUDENT,
-            target_id=hugo.id,
+            target_id=pablo.id,
             category=NoticeCategory.ATE_LITTLE,
             body="Ha dejado casi todo el segundo plato.",
         ),

@@ -59,7 +59,7 @@ def create_demo_school(session: Session) -> School:
         regional_id="0410001",
     )
     create_student(
-        session, classrooms["3º A"], parents, name="Hugo Castro Gil", regional_id="0410002"
+        session, classrooms["3º A"], parents, name="Pablo Castro Gil", regional_id="0410002"
     )
     create_student(
         session, classrooms["2º A"], name="Bruno Alonso Vega", registration_code=STUDENT_CODE

@@ -1,6 +1,7 @@
-"""Playwright's API entry: the real API on an empty database, plus the fixture routes."""
+"""Playwright's API entry: the real API on a new database, plus the fixture routes."""
 
 from mantel.app import create_app
+from mantel_dev.demo.seed import seed_demo_data
 from mantel_dev.e2e.fixtures import router
 from mantel_dev.e2e.services import push_gateway, services, settings
 from mantel_dev.infrastructure import check_redis, prepare_database
@@ -8,6 +9,8 @@ from mantel_dev.infrastructure import check_redis, prepare_database
 check_redis(settings)
 prepare_database(settings, drop_existing=True)
 push_gateway.sends.clear_entries()
+with services.database.create_session() as session:
+    seed_demo_data(session, services.clock())
 
 app = create_app(services)
 app.include_router(router)

@@ -4,8 +4,9 @@ from typing import Any
 from uuid import UUID
 
 from fastapi import APIRouter
+from sqlalchemy import select
 
-from mantel.auth.models import Role
+from mantel.auth.models import AuthSession, Role
 from mantel.auth.sessions import issue_token
 from mantel.core.dependencies import AppServices, DatabaseSession
 from mantel.core.schemas import Schema
@@ -19,6 +20,10 @@ from mantel_dev.e2e.services import push_gateway
 router = APIRouter(prefix="/fixtures")
 
 
+class SchoolFixture(Schema):
+    timezone: str
+
+
 class UserFixture(Schema):
     role: Role
     name: str
@@ -26,8 +31,10 @@ class UserFixture(Schema):
 
 
 @router.post("/schools")
-def create_school(session: DatabaseSession) -> AdminSchoolResponse:
-    school = factories.create_school(session, open_weekdays=[1, 2, 3, 4, 5, 6, 7])
+def create_school(session: DatabaseSession, fixture: SchoolFixture) -> AdminSchoolResponse:
+    school = factories.create_school(
+        session, timezone=fixture.timezone, open_weekdays=[1, 2, 3, 4, 5, 6, 7]
+    )
     return AdminSchoolResponse.model_validate(school)
 
 
@@ -48,6 +55,17 @@ def create_user(
     token = issue_token(session, services, user)
     session.commit()
     return {"id": user.id, "email": user.email, "token": token}
+
+
+@router.put("/students/{student_id}/code/{code}")
+def set_registration_code(session: DatabaseSession, student_id: UUID, code: str) -> None:
+    session.get_one(Student, student_id).registration_code = code
+    session.commit()
+
+
+@router.get("/push-tokens")
+def list_push_tokens(session: DatabaseSession) -> list[str | None]:
+    return list(session.scalars(select(AuthSession.push_token).distinct()))
 
 
 @router.get("/pushes")
