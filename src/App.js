@@ -1,0 +1,36 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { FeedbackProvider } from './contexts/FeedbackContext';
+import { PreferencesProvider } from './contexts/PreferencesContext';
+import { ServicesContext } from './contexts/ServicesContext';
+import { SessionProvider } from './contexts/SessionContext';
+import { useDeviceStateListeners } from './hooks/deviceState';
+import RootNavigator from './navigation/RootNavigator';
+
+/** Returns the root component. `services` holds everything that depends on the device. */
+export function createApp(services) {
+  preventAutoHideAsync();
+
+  return function App() {
+    useDeviceStateListeners(services.network);
+    return (
+      <ServicesContext value={services}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <StatusBar style="light" />
+            <PreferencesProvider>
+              <FeedbackProvider>
+                <SessionProvider>
+                  <RootNavigator />
+                </SessionProvider>
+              </FeedbackProvider>
+            </PreferencesProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </ServicesContext>
+    );
+  };
+}

@@ -1,0 +1,28 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+// The id can come from a deep link, so it is escaped.
+function getNoticePath(noticeId) {
+  return `/notices/${encodeURIComponent(noticeId)}`;
+}
+
+/** @returns {Promise<Schemas['NoticePage']>} */
+export function listNotices(client, params) {
+  return client.get('/notices', { params });
+}
+
+/** @returns {Promise<Schemas['NoticeResponse']>} */
+export function getNotice(client, noticeId) {
+  return client.get(getNoticePath(noticeId));
+}
+
+/**
+ * @param {Schemas['NoticeCreate']} request
+ * @returns {Promise<Schemas['NoticeResponse']>}
+ */
+export function sendNotice(client, request) {
+  return client.post('/notices', request);
+}
+
+export function markNoticeRead(client, noticeId) {
+  return client.post(`${getNoticePath(noticeId)}/read`);
+}

@@ -1,0 +1,5 @@
+import AppText from './AppText';
+
+export default function SectionTitle(props) {
+  return <AppText role="heading" variant="subheading" {...props} />;
+}

@@ -1,0 +1,33 @@
+import RouteNavigator from './RouteNavigator';
+import { SelectedChildProvider } from '../contexts/SelectedChildContext';
+import { useMenuPrefetch } from '../hooks/prefetch';
+import { useLocaleSync } from '../hooks/profile';
+import { usePushRegistration } from '../hooks/push';
+import ParentHomeScreen from '../screens/home/ParentHomeScreen';
+import DayMenuScreen from '../screens/menus/DayMenuScreen';
+import InboxScreen from '../screens/notices/InboxScreen';
+import NoticeDetailScreen from '../screens/notices/NoticeDetailScreen';
+import ProfileScreen from '../screens/profile/ProfileScreen';
+
+const ROUTES = {
+  tabs: {
+    Home: ParentHomeScreen,
+    Notices: InboxScreen,
+    Profile: ProfileScreen,
+  },
+  screens: {
+    DayMenu: DayMenuScreen,
+    NoticeDetail: NoticeDetailScreen,
+  },
+};
+
+export default function ParentNavigator() {
+  useLocaleSync();
+  useMenuPrefetch();
+  usePushRegistration();
+  return (
+    <SelectedChildProvider>
+      <RouteNavigator routes={ROUTES} />
+    </SelectedChildProvider>
+  );
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+
+import AttendanceStatusPanel from './AttendanceStatusPanel';
+import LatestNoticesCard from './LatestNoticesCard';
+import NoChildrenState from './NoChildrenState';
+import TodayMenuCard from './TodayMenuCard';
+import ChildSelector from '../../components/ChildSelector';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import TabHeader from '../../components/TabHeader';
+import { useFormatters, useProfile, useToday } from '../../contexts/ProfileContext';
+import { useSelectedChild } from '../../contexts/SelectedChildContext';
+import { useAttendanceDayQuery } from '../../hooks/attendance';
+import { useMenuDayQuery } from '../../hooks/menus';
+import { useNoticesQuery } from '../../hooks/notices';
+import { useProfileQuery } from '../../hooks/profile';
+import { useCalendarQuery } from '../../hooks/school';
+import { useScreenQueries } from '../../hooks/useScreenQueries';
+import { getFirstName, joinDetails } from '../../utils/text';
+
+export default function ParentHomeScreen() {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const today = useToday();
+  const { formatDate } = useFormatters();
+  const { child } = useSelectedChild();
+  const calendar = useCalendarQuery().data;
+  const menuQuery = useMenuDayQuery(today);
+  const attendanceQuery = useAttendanceDayQuery(today);
+  const noticesQuery = useNoticesQuery();
+  const load = useScreenQueries(useProfileQuery(), menuQuery, attendanceQuery, noticesQuery);
+
+  return (
+    <Screen>
+      <TabHeader
+        overline={joinDetails(formatDate(today), profile.school.name)}
+        title={t('home.greeting', { name: getFirstName(profile.name) })}
+      >
+        {child && (
+          <>
+            <ChildSelector menuDay={menuQuery.data} />
+            <AttendanceStatusPanel child={child} calendar={calendar} query={attendanceQuery} />
+          </>
+        )}
+      </TabHeader>
+      {/* Each card shows its own loading state. */}
+      <ScrollContent load={{ ...load, status: 'ready' }}>
+        {child ? (
+          <>
+            <TodayMenuCard child={child} calendar={calendar} query={menuQuery} />
+            <LatestNoticesCard query={noticesQuery} />
+          </>
+        ) : (
+          <NoChildrenState />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import Avatar from '../../components/Avatar';
+import Card from '../../components/Card';
+import DietBadges from '../../components/DietBadges';
+import Hint from '../../components/Hint';
+import ListRow from '../../components/ListRow';
+import SectionTitle from '../../components/SectionTitle';
+import { useProfile } from '../../contexts/ProfileContext';
+import { joinDetails } from '../../utils/text';
+
+export default function ChildrenSection() {
+  const { t } = useTranslation();
+  const { students } = useProfile();
+  return (
+    <>
+      <SectionTitle>{t('profile.children')}</SectionTitle>
+      <Card gap="none" isCompact>
+        {students.map((student, index) => (
+          <ListRow
+            key={student.id}
+            leading={<Avatar name={student.name} colorIndex={index} />}
+            title={student.name}
+            subtitle={joinDetails(
+              student.classroomName,
+              student.allergens.length === 0 && t('menus.noAllergens'),
+            )}
+          >
+            <DietBadges student={student} />
+          </ListRow>
+        ))}
+      </Card>
+      {students.length > 0 && <Hint>{t('profile.allergensHint')}</Hint>}
+    </>
+  );
+}

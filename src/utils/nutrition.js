@@ -1,0 +1,2 @@
+export const MACRONUTRIENTS = ['proteinG', 'fatG', 'carbsG'];
+export const NUTRIENTS = ['kcal', ...MACRONUTRIENTS];
