@@ -1,0 +1,121 @@
+// A scene opens the app as the role's demo user and brings it to one state. Scenes that change
+// data, or that need none, use the empty `school` fixture instead of the demo school.
+import { API_URL } from '../support/addresses';
+
+export const LONG_NAME = 'María de los Ángeles Fernández de Córdoba y Etxeberria-Goikoetxea';
+
+export async function createLongNameData(school) {
+  const allergens = ['gluten', 'milk', 'egg', 'fish', 'crustaceans', 'molluscs', 'mustard'];
+  await school.saveMenu(school.today, {
+    first: { name: 'Crema de verduras ecológicas de temporada con picatostes', kcal: 120.5 },
+    second: { name: 'Boquerones en tempura con lechuga y zanahoria rallada', allergens },
+  });
+  await school.publishMonth(school.today);
+  return school.createStudent(LONG_NAME, {
+    allergens: ['milk', 'crustaceans', 'nuts'],
+    dietNote: 'Sin cerdo ni derivados, y la fruta siempre pelada',
+  });
+}
+
+export const ANONYMOUS_SCENES = {
+  'sign-in': ({ openApp }) => openApp(),
+  registration: ({ openApp }) => openApp('/register'),
+  async 'registration-errors'({ openApp, t }) {
+    const phone = await openApp('/register');
+    await phone.tapButton(t('auth.createAccount'));
+  },
+  'not-enrolled': ({ openApp }) => openApp('/not-enrolled'),
+};
+
+export const PARENT_SCENES = {
+  home: ({ openApp }) => openApp(),
+  async 'home-empty'({ openApp, school }) {
+    await openApp('/', { user: await school.createParent([]) });
+  },
+  async 'home-long-names'({ openApp, school }) {
+    await openApp('/', { user: await school.createParent([await createLongNameData(school)]) });
+  },
+  async 'home-offline'({ openApp }) {
+    const phone = await openApp();
+    await phone.setOffline(true);
+  },
+  async 'day-menu'({ openApp, t }) {
+    const phone = await openApp();
+    await phone.getText(t('home.todayMenu')).click();
+  },
+  async 'day-menu-long-names'({ openApp, school }) {
+    const user = await school.createParent([await createLongNameData(school)]);
+    await openApp(`/menus/${school.today}`, { user });
+  },
+  async 'day-menu-empty'({ openApp, school }) {
+    const user = await school.createParent([await school.createStudent(LONG_NAME)]);
+    await openApp(`/menus/${school.today}`, { user });
+  },
+  inbox: ({ openApp }) => openApp('/notices', { push: { permission: 'denied' } }),
+  async 'inbox-empty'({ openApp, school }) {
+    await openApp('/notices', { user: await school.createParent([]) });
+  },
+  async notice({ openApp }) {
+    const phone = await openApp('/notices');
+    await phone.getText('Ya está el menú del mes').click();
+  },
+  profile: ({ openApp }) => openApp('/profile'),
+  async loading({ openApp }) {
+    const phone = await openApp();
+    await phone.page.route(`${API_URL}/menus*`, () => {});
+    await phone.restartApp('/menus/2025-03-04');
+    await phone.page.getByRole('progressbar').waitFor();
+  },
+  async error({ openApp, t }) {
+    const phone = await openApp();
+    await phone.page.route(`${API_URL}/menus*`, (route) => route.abort());
+    await phone.restartApp('/menus/2025-03-04');
+    await phone.getText(t('common.loadFailed')).waitFor();
+  },
+};
+
+async function saveAttendanceOffline({ openApp, t }) {
+  const phone = await openApp();
+  await phone.setOffline(true);
+  await phone.tapButton(/^2º A/);
+  for (const [index, state] of ['present', 'absent', 'excused'].entries()) {
+    const name = `: ${t(`attendance.states.${state}`)}`;
+    await phone.page.getByRole('radio', { name }).nth(index).click();
+  }
+  await phone.tapButton(t('common.save'));
+  await phone.getText(t('attendance.savedOffline')).waitFor();
+  await phone.getText(t('attendance.savedOffline')).waitFor({ state: 'hidden' });
+  return phone;
+}
+
+export const MONITOR_SCENES = {
+  home: ({ openApp }) => openApp(),
+  async 'home-unsynced'(scene) {
+    const phone = await saveAttendanceOffline(scene);
+    await phone.tapButton(scene.t('common.back'));
+  },
+  'sheet-offline': saveAttendanceOffline,
+  async 'sheet-long-names'({ openApp, school }) {
+    await createLongNameData(school);
+    await openApp(`/classrooms/${school.classroom.id}/attendance`, { user: school.monitor });
+  },
+  async 'sheet-date-picker'({ openApp, t }) {
+    const phone = await openApp();
+    await phone.tapButton(/^2º A/);
+    await phone.tapButton(t('attendance.chooseDate'));
+  },
+  async 'dining-note'({ openApp, t }) {
+    const phone = await openApp('/compose/dining-note');
+    await phone.tapRadio(t('notices.categories.ate_little'));
+  },
+  async 'student-picker'({ openApp, t }) {
+    const phone = await openApp('/compose/dining-note');
+    await phone.getText(t('common.choose')).click();
+  },
+  async 'discard-dialog'({ openApp, t }) {
+    const phone = await openApp('/compose/dining-note');
+    await phone.tapRadio(t('notices.categories.ate_little'));
+    await phone.tapButton(t('common.back'));
+  },
+  'sent-notices': ({ openApp }) => openApp('/notices'),
+};
