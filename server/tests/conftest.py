@@ -15,6 +15,7 @@ from mantel.tasks.runner import list_due_row_ids, run_task
 from mantel_dev.factories import create_classroom, create_school, create_student, create_user
 from mantel_dev.fake_push_gateway import FakePushGateway
 from mantel_dev.infrastructure import check_redis, prepare_database
+from mantel_dev.mail_sink import MailSink
 from mantel_dev.settings import build_isolated_settings
 from tests.support.clock import FakeClock
 from tests.support.live_server import SocketClient, run_live_server
@@ -32,7 +33,7 @@ password_context.update(bcrypt_sha256__rounds=4)
 
 @pytest.fixture(scope="session")
 def settings():
-    settings = build_isolated_settings("mantel_test", redis_index=1)
+    settings = build_isolated_settings("mantel_test", redis_index=1, smtp_port=8225)
     check_redis(settings)
     prepare_database(settings, drop_existing=True)
     yield settings
@@ -114,6 +115,22 @@ def run_due_tasks(services):
                 run_task(task_services, task, row_id)
 
     return run_due_tasks
+
+
+@pytest.fixture
+def read_mailed_code(settings, run_due_tasks):
+    """Return a function that delivers pending mail and returns the last code sent to an address."""
+    sink = MailSink(settings)
+    sink.mails.clear_entries()
+    sink.controller.start()
+
+    def read_mailed_code(email):
+        run_due_tasks()
+        bodies = [mail["body"] for mail in sink.mails.read_entries() if mail["to"] == email]
+        return bodies[-1].split()[-1]
+
+    yield read_mailed_code
+    sink.controller.stop()
 
 
 @pytest.fixture

@@ -72,3 +72,35 @@ def test_unreachable_database_is_named_without_its_password(run_cli, tmp_path):
     assert result.output.startswith(
         "Error: Cannot connect to PostgreSQL at DATABASE_URL=postgresql://mantel:***@/db"
     )
+
+
+def test_schools_are_listed_with_their_enrolment(run_cli, school):
+    assert run_cli("list-schools").output == "OLIVOS\tenrolled\tEurope/Madrid\tCEIP Los Olivos\n"
+
+
+def test_unenrolment_blocks_users(run_cli, parent_client):
+    run_cli("unenrol-school", "--code=OLIVOS")
+
+    assert parent_client.get("/me").status_code == 403
+
+
+def test_enrolment_restores_existing_sessions(run_cli, parent_client):
+    run_cli("unenrol-school", "--code=OLIVOS")
+
+    run_cli("enrol-school", "--code=OLIVOS")
+
+    assert parent_client.get("/me").status_code == 200
+
+
+def test_new_admin_invitation_joins_the_school(run_cli, anonymous_client, school):
+    result = run_cli("invite-admin", "--code=OLIVOS", "--admin-email=director@example.com")
+
+    user = accept_invitation(anonymous_client, result.output.split()[-1]).json()["user"]
+
+    assert (user["role"], user["school"]["code"]) == ("admin", "OLIVOS")
+
+
+def test_unknown_school_code_is_named(run_cli):
+    assert (
+        run_cli("enrol-school", "--code=NOSUCH").output == "Error: School NOSUCH does not exist\n"
+    )

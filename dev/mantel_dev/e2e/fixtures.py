@@ -3,11 +3,13 @@
 from typing import Any
 from uuid import UUID
 
+from click.testing import CliRunner
 from fastapi import APIRouter
 from sqlalchemy import select
 
 from mantel.auth.models import AuthSession, Role
 from mantel.auth.sessions import issue_token
+from mantel.cli import cli
 from mantel.core.dependencies import AppServices, DatabaseSession
 from mantel.core.schemas import Schema
 from mantel.schools.models import School
@@ -15,7 +17,7 @@ from mantel.schools.schemas import AdminSchoolResponse
 from mantel.students.models import Student
 from mantel.students.parent_links import add_parent_link
 from mantel_dev import factories
-from mantel_dev.e2e.services import push_gateway
+from mantel_dev.e2e.services import mail_sink, push_gateway
 
 router = APIRouter(prefix="/fixtures")
 
@@ -38,10 +40,11 @@ def create_school(session: DatabaseSession, fixture: SchoolFixture) -> AdminScho
     return AdminSchoolResponse.model_validate(school)
 
 
-@router.post("/schools/{school_id}/unenrol")
-def unenrol_school(session: DatabaseSession, school_id: UUID) -> None:
-    session.get_one(School, school_id).enrolled = False
-    session.commit()
+@router.post("/commands")
+async def run_command(services: AppServices, arguments: list[str]) -> str:
+    """Run `mantel` with `arguments`. It is async because `CliRunner` is not thread-safe."""
+    environment = {"DATABASE_URL": services.settings.database_url}
+    return CliRunner().invoke(cli, arguments, env=environment, catch_exceptions=False).output
 
 
 @router.post("/schools/{school_id}/users")
@@ -71,3 +74,8 @@ def list_push_tokens(session: DatabaseSession) -> list[str | None]:
 @router.get("/pushes")
 def list_pushes() -> list[dict[str, Any]]:
     return push_gateway.sends.read_entries()
+
+
+@router.get("/mails")
+def list_mails() -> list[dict[str, Any]]:
+    return mail_sink.mails.read_entries()

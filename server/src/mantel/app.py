@@ -17,10 +17,12 @@ from mantel.core.schemas import ErrorResponse
 from mantel.core.services import Services
 from mantel.menus.router import router as menus_router
 from mantel.notices.router import router as notices_router
+from mantel.overview.router import router as overview_router
 from mantel.profile.router import router as profile_router
 from mantel.push.router import router as push_router
 from mantel.realtime.server import create_socket_server, stop_socket_server
 from mantel.schools.router import router as schools_router
+from mantel.staff.router import router as staff_router
 from mantel.students.router import router as students_router
 
 ROUTERS = [
@@ -34,6 +36,8 @@ ROUTERS = [
     menus_router,
     attendance_router,
     notices_router,
+    staff_router,
+    overview_router,
 ]
 
 

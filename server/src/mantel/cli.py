@@ -17,6 +17,7 @@ from mantel.core.schemas import Email, Name
 from mantel.core.settings import DatabaseSettings, load_settings
 from mantel.migrations.runner import upgrade_database
 from mantel.schools import service as schools_service
+from mantel.schools.models import School
 from mantel.schools.schemas import SchoolCode, TimezoneName
 from mantel.staff import invitations
 
@@ -50,6 +51,18 @@ def build_validator(field_type: Any) -> Callable[[click.Context, click.Parameter
     return validate_value
 
 
+school_code_option = click.option(
+    "--code", required=True, callback=build_validator(SchoolCode), help="6 letters or digits."
+)
+admin_email_option = click.option("--admin-email", required=True, callback=build_validator(Email))
+
+
+def add_admin_invitation(session: Session, school: School, email: str, clock: Clock) -> str:
+    """Return the output line, whose last word is the invitation code."""
+    invitation = invitations.add_invitation(session, school.id, email, Role.ADMIN, clock())
+    return f"Invitation code for {email}: {invitations.issue_invitation_code(invitation)}"
+
+
 @click.group(context_settings={"obj": get_system_time})
 def cli() -> None:
     """Operate a Mantel deployment. Every command reads DATABASE_URL."""
@@ -65,24 +78,58 @@ def migrate_database() -> None:
 
 @cli.command("create-school")
 @click.option("--name", required=True, callback=build_validator(Name))
-@click.option(
-    "--code", required=True, callback=build_validator(SchoolCode), help="6 letters or digits."
-)
+@school_code_option
 @click.option(
     "--timezone",
     required=True,
     callback=build_validator(TimezoneName),
     help="IANA name, such as Europe/Madrid.",
 )
-@click.option("--admin-email", required=True, callback=build_validator(Email))
+@admin_email_option
 @click.pass_obj
 def create_school(clock: Clock, name: str, code: str, timezone: str, admin_email: str) -> None:
     """Create an enrolled school and print its first admin's invitation code."""
     with open_session() as session:
         school = schools_service.add_school(session, name, code, timezone)
-        invitation = invitations.add_invitation(
-            session, school.id, admin_email, Role.ADMIN, clock()
-        )
-        invitation_code = invitations.issue_invitation_code(invitation)
+        invitation_line = add_admin_invitation(session, school, admin_email, clock)
     click.echo(f"Created {name} with school code {code}.")
-    click.echo(f"Invitation code for {admin_email}: {invitation_code}")
+    click.echo(invitation_line)
+
+
+@cli.command("invite-admin")
+@school_code_option
+@admin_email_option
+@click.pass_obj
+def invite_admin(clock: Clock, code: str, admin_email: str) -> None:
+    """Print a new admin invitation code for a school."""
+    with open_session() as session:
+        school = schools_service.get_school_by_code(session, code)
+        invitation_line = add_admin_invitation(session, school, admin_email, clock)
+    click.echo(invitation_line)
+
+
+@cli.command("list-schools")
+def list_schools() -> None:
+    """Print each school's code, enrolment, time zone and name."""
+    with open_session() as session:
+        for school in schools_service.list_schools(session):
+            enrolment = "enrolled" if school.enrolled else "unenrolled"
+            click.echo("\t".join([school.code, enrolment, school.timezone, school.name]))
+
+
+@cli.command("enrol-school")
+@school_code_option
+def enrol_school(code: str) -> None:
+    """Allow a school's users to use the service."""
+    with open_session() as session:
+        schools_service.get_school_by_code(session, code).enrolled = True
+    click.echo(f"School {code} is enrolled.")
+
+
+@cli.command("unenrol-school")
+@school_code_option
+def unenrol_school(code: str) -> None:
+    """Block a school's users and keep its data."""
+    with open_session() as session:
+        schools_service.get_school_by_code(session, code).enrolled = False
+    click.echo(f"School {code} is unenrolled. Its data is kept.")

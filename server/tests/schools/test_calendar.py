@@ -7,6 +7,9 @@ from hypothesis import strategies as st
 from mantel.schools.calendar import SchoolCalendar, get_school_today
 from mantel.schools.models import Closure, School
 from mantel_dev.factories import create_closure
+from tests.support.requests import get_field_errors
+
+CLOSURE = {"name": "Carnaval", "startDate": "2027-02-09", "endDate": "2027-02-12"}
 
 dates = st.dates(date(2026, 9, 1), date(2027, 6, 30))
 closures = st.builds(
@@ -49,3 +52,37 @@ def test_previous_school_days_are_the_last_ones_before_the_date(calendar, day):
     earlier_days = calendar.list_school_days(day - timedelta(days=300), day - timedelta(days=1))
 
     assert calendar.list_previous_school_days(day, 2) == [earlier_days[-1], earlier_days[-2]]
+
+
+def test_admin_sets_the_open_weekdays(admin_client):
+    admin_client.patch("/school", json={"openWeekdays": [6, 2]})
+
+    assert list_school_days(admin_client) == ["2027-02-09", "2027-02-13"]
+
+
+def test_at_least_one_weekday_stays_open(admin_client):
+    response = admin_client.patch("/school", json={"openWeekdays": []})
+
+    assert get_field_errors(response) == {"openWeekdays": "too_short"}
+
+
+def test_edited_closure_changes_the_school_days(admin_client):
+    closure_id = admin_client.post("/school/closures", json=CLOSURE).json()["id"]
+
+    admin_client.put(f"/school/closures/{closure_id}", json=CLOSURE | {"endDate": "2027-02-15"})
+
+    assert list_school_days(admin_client) == ["2027-02-08"]
+
+
+def test_deleted_closure_reopens_its_days(admin_client):
+    closure_id = admin_client.post("/school/closures", json=CLOSURE).json()["id"]
+
+    admin_client.delete(f"/school/closures/{closure_id}")
+
+    assert "2027-02-09" in list_school_days(admin_client)
+
+
+def test_closure_cannot_end_before_it_starts(admin_client):
+    response = admin_client.post("/school/closures", json=CLOSURE | {"endDate": "2027-02-08"})
+
+    assert get_field_errors(response) == {"endDate": "out_of_range"}

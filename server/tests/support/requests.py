@@ -36,6 +36,10 @@ def accept_invitation(client, code):
     return client.post("/auth/accept-invitation", json=body)
 
 
+def update_student(client, student, **changes):
+    return client.patch(f"/students/{student.id}", json=changes)
+
+
 def save_menu(client, menu_date="2027-02-09", dishes=({"name": "Yogur"},), **fields):
     courses = [{"kind": "dessert", "dishes": list(dishes)}]
     return client.put(f"/menus/{menu_date}", json={"courses": courses} | fields)

@@ -9,11 +9,10 @@ from mantel.attendance.models import Attendance
 from mantel.attendance.schemas import AttendanceFilter, AttendanceResponse
 from mantel.auth.models import Role, User
 from mantel.classrooms.service import get_classroom, select_assigned_classroom_ids
+from mantel.core.dates import validate_date_range
 from mantel.core.errors import InvalidFieldError
 from mantel.students.models import Student
 from mantel.students.visibility import get_visible_student, select_visible_students
-
-MAX_RANGE_DAYS = 366
 
 
 def select_visible_attendance(user: User) -> Select[*tuple[Any, ...]]:
@@ -66,14 +65,8 @@ def list_attendance(
 
 
 def validate_filters(filters: AttendanceFilter) -> None:
-    day_count = (filters.end_date - filters.start_date).days + 1
-    if not 1 <= day_count <= MAX_RANGE_DAYS:
-        raise InvalidFieldError(
-            "endDate",
-            "out_of_range",
-            f"startDate to endDate must span 1 to {MAX_RANGE_DAYS} days, got {day_count}",
-        )
-    if day_count > 1 and filters.classroom_id is None and filters.student_id is None:
+    validate_date_range(filters.start_date, filters.end_date)
+    if filters.start_date != filters.end_date and not (filters.classroom_id or filters.student_id):
         raise InvalidFieldError(
             "classroomId", "required", "classroomId or studentId is required for several days"
         )

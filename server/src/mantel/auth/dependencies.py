@@ -3,12 +3,13 @@
 from collections.abc import Awaitable, Callable
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from mantel.auth import sessions
 from mantel.auth.models import AuthSession, Role, User
-from mantel.core.dependencies import AppServices, DatabaseSession
+from mantel.auth.throttle import Throttle
+from mantel.core.dependencies import AppServices, CurrentTime, DatabaseSession
 from mantel.core.errors import PermissionDeniedError
 
 BearerCredentials = Annotated[
@@ -52,3 +53,13 @@ CurrentUser = Annotated[User, Depends(require_roles(*Role))]
 CurrentParent = Annotated[User, Depends(require_roles(Role.PARENT))]
 CurrentStaff = Annotated[User, Depends(require_roles(Role.MONITOR, Role.ADMIN))]
 CurrentAdmin = Annotated[User, Depends(require_roles(Role.ADMIN))]
+
+
+async def get_route_throttle(
+    request: Request, session: DatabaseSession, now: CurrentTime
+) -> Throttle:
+    client_address = request.client.host if request.client else ""
+    return Throttle(session, request.scope["path"], client_address, now)
+
+
+RouteThrottle = Annotated[Throttle, Depends(get_route_throttle)]

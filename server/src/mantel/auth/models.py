@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from mantel.core.models import Base, PrimaryKey
 from mantel.push.gateway import PushPlatform
 from mantel.schools.models import School
+from mantel.tasks.models import TaskRow, build_pending_task_index
 
 
 class Role(StrEnum):
@@ -50,3 +51,27 @@ class AuthSession(Base):
     push_platform: Mapped[PushPlatform | None]
 
     user: Mapped[User] = relationship(lazy="raise")
+
+
+class PasswordReset(TaskRow):
+    """Its task generates the code and mails it."""
+
+    __tablename__ = "password_resets"
+    __table_args__ = (build_pending_task_index(),)
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    code_hash: Mapped[str | None]
+    expires_at: Mapped[datetime]
+
+    user: Mapped[User] = relationship(lazy="raise")
+
+
+class AuthAttempt(Base):
+    """A request that counts towards the throttle's limits until `expires_at`."""
+
+    __tablename__ = "auth_attempts"
+
+    id: Mapped[PrimaryKey]
+    subject_hash: Mapped[str] = mapped_column(index=True)
+    address_hash: Mapped[str] = mapped_column(index=True)
+    expires_at: Mapped[datetime]

@@ -1,11 +1,13 @@
 from fastapi import APIRouter
 
-from mantel.auth import service, sessions
-from mantel.auth.dependencies import AuthSessionIgnoringEnrolment
+from mantel.auth import password_reset, service
+from mantel.auth.dependencies import AuthSessionIgnoringEnrolment, RouteThrottle
 from mantel.auth.schemas import (
     AcceptInvitationRequest,
     AuthResponse,
     LoginRequest,
+    PasswordResetConfirmation,
+    PasswordResetRequest,
     RegistrationRequest,
 )
 from mantel.core.dependencies import AppServices, DatabaseSession
@@ -16,28 +18,62 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 @router.post("/register", status_code=201)
 def register_parent(
-    session: DatabaseSession, services: AppServices, request: RegistrationRequest
+    session: DatabaseSession,
+    services: AppServices,
+    throttle: RouteThrottle,
+    request: RegistrationRequest,
 ) -> AuthResponse:
-    return service.register_parent(session, services, request)
+    with throttle.limit_failures(request.email):
+        return service.register_parent(session, services, request)
 
 
 @router.post("/accept-invitation", status_code=201)
 def accept_invitation(
-    session: DatabaseSession, services: AppServices, request: AcceptInvitationRequest
+    session: DatabaseSession,
+    services: AppServices,
+    throttle: RouteThrottle,
+    request: AcceptInvitationRequest,
 ) -> AuthResponse:
-    return service.accept_invitation(session, services, request)
+    with throttle.limit_failures(request.name):
+        return service.accept_invitation(session, services, request)
 
 
 @router.post("/login")
 def log_in_user(
-    session: DatabaseSession, services: AppServices, request: LoginRequest
+    session: DatabaseSession, services: AppServices, throttle: RouteThrottle, request: LoginRequest
 ) -> AuthResponse:
-    return service.log_in_user(session, services, request)
+    with throttle.limit_failures(request.email):
+        return service.log_in_user(session, services, request)
 
 
 @router.post("/logout")
 def log_out_user(
-    auth_session: AuthSessionIgnoringEnrolment, session: DatabaseSession
+    auth_session: AuthSessionIgnoringEnrolment, session: DatabaseSession, services: AppServices
 ) -> EmptyResponse:
-    sessions.revoke_session(session, auth_session)
+    service.log_out_user(session, services, auth_session)
     return EmptyResponse()
+
+
+@router.post("/password-reset", status_code=202)
+def request_password_reset(
+    session: DatabaseSession,
+    services: AppServices,
+    throttle: RouteThrottle,
+    request: PasswordResetRequest,
+) -> EmptyResponse:
+    # Every request counts, because each one can send a mail.
+    throttle.check_limits(request.email)
+    throttle.record_attempt(request.email)
+    password_reset.request_password_reset(session, services, request.email)
+    return EmptyResponse()
+
+
+@router.post("/password-reset/confirm")
+def confirm_password_reset(
+    session: DatabaseSession,
+    services: AppServices,
+    throttle: RouteThrottle,
+    request: PasswordResetConfirmation,
+) -> AuthResponse:
+    with throttle.limit_failures(request.email):
+        return password_reset.confirm_password_reset(session, services, request)

@@ -1,12 +1,5 @@
-from typing import Annotated
-
-from pydantic import Field
-
-from mantel.core.schemas import MULTILINE_PATTERN, Code, Email, Name, Schema
+from mantel.core.schemas import Code, Email, Name, NewPassword, Password, Schema
 from mantel.profile.schemas import ProfileResponse
-
-Password = Annotated[str, Field(max_length=128, pattern=MULTILINE_PATTERN)]
-NewPassword = Annotated[Password, Field(min_length=8)]
 
 
 class RegistrationRequest(Schema):
@@ -25,6 +18,16 @@ class LoginRequest(Schema):
 class AcceptInvitationRequest(Schema):
     invitation_code: Code
     name: Name
+    password: NewPassword
+
+
+class PasswordResetRequest(Schema):
+    email: Email
+
+
+class PasswordResetConfirmation(Schema):
+    email: Email
+    code: Code
     password: NewPassword
 
 

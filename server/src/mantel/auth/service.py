@@ -1,10 +1,11 @@
-"""The three ways to obtain a token: registration, invitation and login."""
+"""Registration, invitation acceptance, login and logout."""
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session, joinedload
 
-from mantel.auth.models import Role, User
+from mantel.auth.models import AuthSession, Role, User
 from mantel.auth.passwords import hash_password, verify_password
+from mantel.auth.revocation import revoke_sessions
 from mantel.auth.schemas import (
     AcceptInvitationRequest,
     AuthResponse,
@@ -73,10 +74,22 @@ def log_in_user(session: Session, services: Services, request: LoginRequest) -> 
     )
     release_connection(session)
     is_valid_password = verify_password(request.password, user.password_hash if user else None)
-    if user is None or not is_valid_password:
+    if user is None or not is_valid_password or not lock_unchanged_user(session, user):
         raise AuthenticationError("invalid_credentials", "email and password match no active user")
     require_enrolled_school(user.school)
     return start_session(session, services, user)
+
+
+def log_out_user(session: Session, services: Services, auth_session: AuthSession) -> None:
+    revoke_sessions(session, services, AuthSession.id == auth_session.id)
+
+
+def lock_unchanged_user(session: Session, user: User) -> bool:
+    """Return False if the user was reset, deactivated or deleted during the password check."""
+    statement = select(User.id).where(
+        User.id == user.id, User.password_hash == user.password_hash, User.active
+    )
+    return session.scalar(statement.with_for_update(read=True)) is not None
 
 
 def add_user(session: Session, user: User) -> None:

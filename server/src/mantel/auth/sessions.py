@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import Select, delete, select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Session, contains_eager
 
 from mantel.auth.models import AuthSession, User
@@ -63,8 +63,3 @@ def authenticate_token(session: Session, services: Services, token: str) -> Auth
     auth_session = load_auth_session(session, services, token)
     require_enrolled_school(auth_session.user.school)
     return auth_session
-
-
-def revoke_session(session: Session, auth_session: AuthSession) -> None:
-    session.execute(delete(AuthSession).where(AuthSession.id == auth_session.id))
-    session.commit()

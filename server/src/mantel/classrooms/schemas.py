@@ -13,6 +13,11 @@ class ClassroomCreate(Schema):
     monitor_ids: MonitorIds = Field(default_factory=list)
 
 
+class ClassroomUpdate(Schema):
+    name: Name | None = None
+    monitor_ids: MonitorIds | None = None
+
+
 class ClassroomSummary(Schema):
     id: UUID
     name: str

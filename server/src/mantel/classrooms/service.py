@@ -1,4 +1,3 @@
-from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import Select, select
@@ -6,9 +5,8 @@ from sqlalchemy.orm import Session, selectinload
 
 from mantel.auth.models import Role, User
 from mantel.classrooms.models import Classroom, ClassroomMonitor
-from mantel.classrooms.schemas import ClassroomCreate, ClassroomResponse, ClassroomSummary
-from mantel.core.database import translate_constraint_errors
-from mantel.core.errors import InvalidFieldError, NotFoundError, PermissionDeniedError
+from mantel.classrooms.schemas import ClassroomResponse, ClassroomSummary
+from mantel.core.errors import NotFoundError, PermissionDeniedError
 
 
 def select_assigned_classroom_ids(monitor: User) -> Select[UUID]:
@@ -53,38 +51,3 @@ def list_classrooms(session: Session, staff: User) -> list[ClassroomResponse]:
         select_visible_classrooms(staff).options(selectinload(Classroom.monitor_links))
     )
     return [ClassroomResponse.model_validate(classroom) for classroom in classrooms]
-
-
-def create_classroom(session: Session, admin: User, request: ClassroomCreate) -> ClassroomResponse:
-    classroom = Classroom(
-        school_id=admin.school_id,
-        name=request.name,
-        monitor_links=build_monitor_links(session, admin.school_id, request.monitor_ids),
-    )
-    session.add(classroom)
-    commit_classroom(session)
-    return ClassroomResponse.model_validate(classroom)
-
-
-def build_monitor_links(
-    session: Session, school_id: UUID, monitor_ids: Collection[UUID]
-) -> list[ClassroomMonitor]:
-    valid_ids = session.scalars(
-        select(User.id).where(
-            User.id.in_(monitor_ids),
-            User.school_id == school_id,
-            User.role != Role.PARENT,
-            User.active,
-        )
-    ).all()
-    if set(valid_ids) != set(monitor_ids):
-        raise InvalidFieldError(
-            "monitorIds", "unknown_monitor", "monitorIds must name active staff of this school"
-        )
-    return [ClassroomMonitor(user_id=user_id) for user_id in valid_ids]
-
-
-def commit_classroom(session: Session) -> None:
-    name_taken = InvalidFieldError("name", "name_taken", "name belongs to another classroom")
-    with translate_constraint_errors({"uq_classrooms_school_id_name": name_taken}):
-        session.commit()

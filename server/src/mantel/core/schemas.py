@@ -1,7 +1,7 @@
 """The base schema and the field types that several features share."""
 
 from datetime import date
-from typing import Annotated
+from typing import Annotated, Any
 
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
@@ -30,6 +30,8 @@ Email = Annotated[
         pattern=rf"^{EMAIL_PART_PATTERN}@{EMAIL_PART_PATTERN}\.{EMAIL_PART_PATTERN}$",
     ),
 ]
+Password = Annotated[str, Field(max_length=128, pattern=MULTILINE_PATTERN)]
+NewPassword = Annotated[Password, Field(min_length=8)]
 Month = Annotated[str, StringConstraints(pattern=r"^20[0-9]{2}-(0[1-9]|1[0-2])$")]
 SchoolDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2099, 12, 31))]
 
@@ -38,6 +40,17 @@ class Schema(BaseModel):
     """snake_case in Python, camelCase in JSON."""
 
     model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, from_attributes=True)
+
+
+class UpdateSchema(Schema):
+    """A PATCH body. An omitted or null field keeps its stored value."""
+
+    def get_changes(self) -> dict[str, Any]:
+        return self.model_dump(exclude_none=True)
+
+    def apply_changes(self, row: object) -> None:
+        for field_name, value in self.get_changes().items():
+            setattr(row, field_name, value)
 
 
 class EmptyResponse(Schema):

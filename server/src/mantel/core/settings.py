@@ -1,4 +1,4 @@
-from typing import Annotated, TypeVar
+from typing import Annotated, Literal, TypeVar
 
 from pydantic import Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -20,6 +20,13 @@ class Settings(DatabaseSettings):
     redis_url: str
     jwt_secret: Annotated[SecretStr, Field(min_length=32)]
     cors_origins: list[str] = []
+
+    smtp_host: str | None = None
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_sender: str = "Mantel <mantel@localhost>"
 
     @property
     def socket_channel(self) -> str:

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from mantel.auth.models import Locale, Role
 from mantel.classrooms.schemas import ClassroomSummary
-from mantel.core.schemas import Schema
+from mantel.core.schemas import Code, NewPassword, Password, Schema, UpdateSchema
 from mantel.schools.schemas import AdminSchoolResponse, SchoolResponse
 from mantel.students.schemas import StudentResponse
 
@@ -25,6 +25,15 @@ class ProfileResponse(Schema):
     server_time: datetime
 
 
-class ProfileUpdate(Schema):
+class ProfileUpdate(UpdateSchema):
     notifications_on: bool | None = None
     locale: Locale | None = None
+
+
+class LinkStudentRequest(Schema):
+    student_code: Code
+
+
+class PasswordChangeRequest(Schema):
+    current_password: Password
+    new_password: NewPassword

@@ -6,6 +6,7 @@ from mantel.auth.models import Role, User
 from mantel.classrooms.service import list_classroom_summaries
 from mantel.profile.schemas import ProfileResponse, ProfileUpdate
 from mantel.schools.schemas import AdminSchoolResponse, SchoolResponse
+from mantel.students.parent_links import add_parent_link, get_student_by_code
 from mantel.students.service import list_students
 
 
@@ -30,9 +31,12 @@ def get_profile(session: Session, user: User, now: datetime) -> ProfileResponse:
 def update_profile(
     session: Session, user: User, request: ProfileUpdate, now: datetime
 ) -> ProfileResponse:
-    if request.notifications_on is not None:
-        user.notifications_on = request.notifications_on
-    if request.locale is not None:
-        user.locale = request.locale
+    request.apply_changes(user)
     session.commit()
     return get_profile(session, user, now)
+
+
+def link_student(session: Session, parent: User, code: str, now: datetime) -> ProfileResponse:
+    add_parent_link(session, get_student_by_code(session, parent.school_id, code), parent)
+    session.commit()
+    return get_profile(session, parent, now)

@@ -4,9 +4,9 @@ from typing import Annotated
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator
+from pydantic import AfterValidator, Field
 
-from mantel.core.schemas import Code, Schema
+from mantel.core.schemas import Code, Name, Schema, SchoolDate
 
 
 def validate_school_code(code: str) -> str:
@@ -34,6 +34,18 @@ class SchoolResponse(Schema):
 
 class AdminSchoolResponse(SchoolResponse):
     code: str
+
+
+class SchoolUpdate(Schema):
+    """`openWeekdays` holds ISO weekdays: 1 is Monday and 7 is Sunday."""
+
+    open_weekdays: Annotated[set[Annotated[int, Field(ge=1, le=7)]], Field(min_length=1)]
+
+
+class ClosureRequest(Schema):
+    name: Name
+    start_date: SchoolDate
+    end_date: SchoolDate
 
 
 class ClosureResponse(Schema):

@@ -1,12 +1,14 @@
 from datetime import datetime, timedelta
+from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from mantel.core.database import translate_constraint_errors
-from mantel.core.errors import ConflictError, PermissionDeniedError
+from mantel.core.errors import ConflictError, NotFoundError, PermissionDeniedError
 from mantel.schools.calendar import get_school_today, load_calendar
 from mantel.schools.models import School
-from mantel.schools.schemas import CalendarResponse, ClosureResponse
+from mantel.schools.schemas import CalendarResponse, ClosureResponse, SchoolUpdate
 
 CALENDAR_PAST_RANGE = timedelta(days=731)
 CALENDAR_FUTURE_RANGE = timedelta(days=366)
@@ -20,6 +22,30 @@ def add_school(session: Session, name: str, code: str, timezone: str) -> School:
     with translate_constraint_errors({"uq_schools_code": code_taken}):
         session.flush()
     return school
+
+
+def list_schools(session: Session) -> list[School]:
+    return list(session.scalars(select(School).order_by(School.code)))
+
+
+def get_school_by_code(session: Session, code: str) -> School:
+    school = session.scalar(select(School).where(School.code == code))
+    if school is None:
+        raise NotFoundError("School", code)
+    return school
+
+
+def lock_school(session: Session, school_id: UUID) -> None:
+    """Serialize the school's check-then-write operations until the transaction ends.
+
+    The lock is FOR NO KEY UPDATE, which blocks neither reads nor inserts that refer to the school.
+    """
+    session.execute(select(School.id).where(School.id == school_id).with_for_update(key_share=True))
+
+
+def update_school(session: Session, school: School, request: SchoolUpdate) -> None:
+    school.open_weekdays = sorted(request.open_weekdays)
+    session.commit()
 
 
 def require_enrolled_school(school: School) -> None:

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session, joinedload
 from mantel.auth.models import Role, User
 from mantel.core.codes import generate_code, hash_code
 from mantel.core.errors import InvalidFieldError
+from mantel.schools.service import lock_school
 from mantel.staff.models import Invitation
 
 INVITATION_CODE_LENGTH = 12
@@ -19,6 +20,7 @@ def add_invitation(
     session: Session, school_id: UUID, email: str, role: Role, now: datetime
 ) -> Invitation:
     """Insert an invitation that replaces any earlier one for `email`. The caller commits."""
+    lock_school(session, school_id)
     if session.scalar(select(User.id).where(User.email == email)):
         raise InvalidFieldError("email", "email_taken", f"{email} belongs to an existing user")
     session.execute(
@@ -28,6 +30,7 @@ def add_invitation(
         school_id=school_id, email=email, role=role, expires_at=now + INVITATION_LIFETIME
     )
     session.add(invitation)
+    session.flush()
     return invitation
 
 

@@ -11,8 +11,12 @@ from mantel.core.errors import NotFoundError, PermissionDeniedError
 from mantel.students.models import Student, StudentParent
 
 
+def select_school_students(school_id: UUID) -> Select[Student]:
+    return select(Student).where(Student.school_id == school_id)
+
+
 def select_active_students(school_id: UUID) -> Select[Student]:
-    return select(Student).where(Student.school_id == school_id, ~Student.archived)
+    return select_school_students(school_id).where(~Student.archived)
 
 
 def select_visible_students(user: User) -> Select[Student]:

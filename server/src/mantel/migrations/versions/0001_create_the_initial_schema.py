@@ -10,6 +10,20 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "auth_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("subject_hash", sa.Text(), nullable=False),
+        sa.Column("address_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_attempts")),
+    )
+    op.create_index(
+        op.f("ix_auth_attempts_address_hash"), "auth_attempts", ["address_hash"], unique=False
+    )
+    op.create_index(
+        op.f("ix_auth_attempts_subject_hash"), "auth_attempts", ["subject_hash"], unique=False
+    )
+    op.create_table(
         "schools",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -56,6 +70,7 @@ def upgrade() -> None:
         sa.Column("school_id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("role", sa.Enum("parent", "monitor", "admin", name="role"), nullable=False),
+        sa.Column("locale", sa.Enum("es", "en", name="locale"), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=True),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("task_due_at", sa.DateTime(timezone=True), nullable=True),
@@ -194,6 +209,29 @@ def upgrade() -> None:
         ["task_due_at"],
         unique=False,
         postgresql_where=sa.text("task_due_at IS NOT NULL"),
+    )
+    op.create_table(
+        "password_resets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("task_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("task_attempt_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_password_resets_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_password_resets")),
+    )
+    op.create_index(
+        op.f("ix_password_resets_task_due_at"),
+        "password_resets",
+        ["task_due_at"],
+        unique=False,
+        postgresql_where=sa.text("task_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_password_resets_user_id"), "password_resets", ["user_id"], unique=False
     )
     op.create_table(
         "students",
