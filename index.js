@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { createApp } from './src/App';
+import { createCrashReporter } from './src/platform/crashReporter';
 import { createDeviceServices } from './src/platform/deviceServices';
 import { createPushService } from './src/platform/push';
 
@@ -13,5 +14,6 @@ registerRootComponent(
   createApp({
     ...createDeviceServices(apiUrl),
     push: createPushService(),
+    crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
   }),
 );

@@ -1,7 +1,9 @@
 import { getApiUrl } from './apiUrl';
 import { networkStandIn } from './standIns/network';
+import { printerStandIn } from './standIns/printer';
 import { createPushStandIn } from './standIns/push';
 import { secureStoreStandIn } from './standIns/secureStore';
+import { sharingStandIn } from './standIns/sharing';
 
 export function createServices() {
   // Playwright defines this object before the page loads.
@@ -10,6 +12,8 @@ export function createServices() {
     apiUrl: options.apiUrl ?? getApiUrl(window.location.hostname),
     network: networkStandIn,
     secureStore: secureStoreStandIn,
+    sharing: sharingStandIn,
+    printer: printerStandIn,
     push: createPushStandIn(options.push),
   };
 }

@@ -3,12 +3,14 @@ import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import ErrorBoundary from './components/ErrorBoundary';
 import { FeedbackProvider } from './contexts/FeedbackContext';
 import { PreferencesProvider } from './contexts/PreferencesContext';
 import { ServicesContext } from './contexts/ServicesContext';
 import { SessionProvider } from './contexts/SessionContext';
 import { useDeviceStateListeners } from './hooks/deviceState';
 import RootNavigator from './navigation/RootNavigator';
+import CrashScreen from './screens/CrashScreen';
 
 /** Returns the root component. `services` holds everything that depends on the device. */
 export function createApp(services) {
@@ -22,11 +24,13 @@ export function createApp(services) {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <StatusBar style="light" />
             <PreferencesProvider>
-              <FeedbackProvider>
-                <SessionProvider>
-                  <RootNavigator />
-                </SessionProvider>
-              </FeedbackProvider>
+              <ErrorBoundary Fallback={CrashScreen} onError={services.crashReporter.captureError}>
+                <FeedbackProvider>
+                  <SessionProvider>
+                    <RootNavigator />
+                  </SessionProvider>
+                </FeedbackProvider>
+              </ErrorBoundary>
             </PreferencesProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

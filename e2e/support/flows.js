@@ -1,3 +1,7 @@
+import { expect } from '@playwright/test';
+
+import { callApi } from './school';
+
 export async function registerParent(phone, { schoolCode, studentCode, email }) {
   await phone.tapButton('Register with your school’s codes');
   await phone.fillFields({
@@ -12,4 +16,15 @@ export async function registerParent(phone, { schoolCode, studentCode, email }) 
 
 export function generateEmail() {
   return `${crypto.randomUUID()}@example.com`;
+}
+
+export function getLastWord(text) {
+  return text.trim().split(/\s+/).at(-1);
+}
+
+export async function readMailedCode(email) {
+  const findMail = async () =>
+    (await callApi('GET', '/fixtures/mails')).find(({ to }) => to === email);
+  await expect.poll(findMail).toBeDefined();
+  return getLastWord((await findMail()).body);
 }

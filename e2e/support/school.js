@@ -14,6 +14,11 @@ export async function callApi(method, path, { token, body } = {}) {
   return response.json();
 }
 
+/** Runs the `mantel` command with `args` and returns its output. */
+export function runCommand(...args) {
+  return callApi('POST', '/fixtures/commands', { body: args });
+}
+
 /** Returns a time zone in which it is about noon, so that no test crosses the school's midnight. */
 function getNoonTimeZone() {
   const hoursBehindUtc = new Date().getUTCHours() - 12;
@@ -62,6 +67,6 @@ export async function createSchool() {
       const { items } = await callAsAdmin('GET', `/attendance?startDate=${date}&endDate=${date}`);
       return Object.fromEntries(items.map(({ studentName, state }) => [studentName, state]));
     },
-    unenrolSchool: () => callApi('POST', `/fixtures/schools/${school.id}/unenrol`),
+    unenrolSchool: () => runCommand('unenrol-school', `--code=${school.code}`),
   };
 }

@@ -19,3 +19,24 @@ export function registerParent(client, request) {
 export function logOutUser(client) {
   return client.post('/auth/logout');
 }
+
+/**
+ * @param {Schemas['AcceptInvitationRequest']} request
+ * @returns {Promise<Schemas['AuthResponse']>}
+ */
+export function acceptInvitation(client, request) {
+  return client.post('/auth/accept-invitation', request);
+}
+
+/** @param {Schemas['PasswordResetRequest']} request */
+export function requestPasswordReset(client, request) {
+  return client.post('/auth/password-reset', request);
+}
+
+/**
+ * @param {Schemas['PasswordResetConfirmation']} request
+ * @returns {Promise<Schemas['AuthResponse']>}
+ */
+export function confirmPasswordReset(client, request) {
+  return client.post('/auth/password-reset/confirm', request);
+}

@@ -13,7 +13,7 @@ const SessionContext = createContext(null);
 
 /** Provides the credentials, and an API client and a query cache that live as long as they do. */
 export function SessionProvider({ children }) {
-  const { apiUrl, secureStore } = useServices();
+  const { apiUrl, secureStore, sharing } = useServices();
   const revokeToken = useTokenRevocation();
   const loadCredentials = useCallback(async () => {
     await loadClockOffset();
@@ -37,6 +37,7 @@ export function SessionProvider({ children }) {
       await queryCache.destroyCache();
       await removeCredentials(secureStore);
       setCredentials(null);
+      sharing.deleteCachedFiles();
     }
 
     async function endSession() {
@@ -56,7 +57,7 @@ export function SessionProvider({ children }) {
 
     const client = createApiClient({ apiUrl, token, onError: handleApiError });
     return { token, userId, client, queryCache, startSession, endSession, clearSession };
-  }, [apiUrl, secureStore, credentials, setCredentials, revokeToken]);
+  }, [apiUrl, secureStore, sharing, credentials, setCredentials, revokeToken]);
 
   const value = useMemo(
     () => ({ ...session, isSchoolEnrolled, setIsSchoolEnrolled }),

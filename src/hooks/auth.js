@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { useApiMutation } from './useApiMutation';
 import * as authApi from '../api/auth';
 import { useSession } from '../contexts/SessionContext';
 
@@ -25,4 +26,16 @@ export function useSignIn() {
 
 export function useRegisterParent() {
   return useAuthRequest(authApi.registerParent);
+}
+
+export function useAcceptInvitation() {
+  return useAuthRequest(authApi.acceptInvitation);
+}
+
+export function useRequestPasswordReset() {
+  return useApiMutation(authApi.requestPasswordReset);
+}
+
+export function useConfirmPasswordReset() {
+  return useAuthRequest(authApi.confirmPasswordReset);
 }

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { useApiMutation } from './useApiMutation';
 import * as classroomsApi from '../api/classrooms';
 import { useApiClient } from '../contexts/SessionContext';
 import { sortByName } from '../utils/text';
@@ -11,4 +12,12 @@ export function useClassroomsQuery() {
     queryFn: async () => sortByName(await classroomsApi.listClassrooms(client)),
     meta: { offlineDays: 120 },
   });
+}
+
+export function useSaveClassroom() {
+  return useApiMutation(classroomsApi.saveClassroom, ['classrooms', 'students']);
+}
+
+export function useRemoveClassroom() {
+  return useApiMutation(classroomsApi.removeClassroom, ['classrooms']);
 }

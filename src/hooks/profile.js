@@ -1,10 +1,13 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { getProfile, updateProfile } from '../api/profile';
+import { useApiMutation } from './useApiMutation';
+import * as profileApi from '../api/profile';
 import { usePreferences } from '../contexts/PreferencesContext';
 import { useProfile } from '../contexts/ProfileContext';
+import { useServices } from '../contexts/ServicesContext';
 import { useApiClient, useSession } from '../contexts/SessionContext';
+import { updateQueue } from '../storage/attendanceQueue';
 import { updateClockOffset } from '../storage/serverClock';
 
 export function useProfileQuery() {
@@ -12,7 +15,7 @@ export function useProfileQuery() {
   return useQuery({
     queryKey: ['profile'],
     async queryFn() {
-      const { serverTime, ...profile } = await getProfile(client);
+      const { serverTime, ...profile } = await profileApi.getProfile(client);
       await updateClockOffset(serverTime);
       setIsSchoolEnrolled(true);
       return profile;
@@ -25,7 +28,7 @@ export function useProfileMutation() {
   const client = useApiClient();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (changes) => updateProfile(client, changes),
+    mutationFn: (changes) => profileApi.updateProfile(client, changes),
     onSuccess: (_response, changes) =>
       queryClient.setQueryData(['profile'], (profile) => ({ ...profile, ...changes })),
   });
@@ -41,4 +44,32 @@ export function useLocaleSync() {
       mutate({ locale: language });
     }
   }, [locale, language, mutate]);
+}
+
+export function useLinkStudent() {
+  return useApiMutation(profileApi.linkStudent, ['profile', 'attendance', 'notices']);
+}
+
+export function useChangePassword() {
+  return useApiMutation(profileApi.changePassword);
+}
+
+export function useDeleteAccount() {
+  const { client, userId, clearSession } = useSession();
+  return async () => {
+    await profileApi.deleteAccount(client);
+    // No one can upload this user's queue any more.
+    await updateQueue(userId, () => []);
+    await clearSession();
+  };
+}
+
+/** Attaches the user's id and role to crash reports while the caller is mounted. */
+export function useCrashReportUser(role) {
+  const { crashReporter } = useServices();
+  const { userId } = useSession();
+  useEffect(() => {
+    crashReporter.setUser({ id: userId, role });
+    return () => crashReporter.setUser(null);
+  }, [crashReporter, userId, role]);
 }

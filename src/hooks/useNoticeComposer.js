@@ -3,16 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSendNotice } from './notices';
-import { useDiscardPrompt } from './useDiscardPrompt';
+import { useEditor } from './useEditor';
 import { useFormSubmit } from './useFormSubmit';
-import { useFeedback } from '../contexts/FeedbackContext';
 
 /** Returns the action that sends `buildRequest(values)` and closes the composer. */
 export function useNoticeComposer(form, buildRequest) {
   const { t } = useTranslation();
-  const { showToast } = useFeedback();
   const sendNotice = useSendNotice();
-  const { closeScreen } = useDiscardPrompt(form.formState.isDirty);
+  const closeEditor = useEditor(form);
   // A retry of the same content reuses its id, so the server stores it once. Edited content needs
   // a new id, or the server would answer with the earlier version and drop the edit.
   const [idsByContent] = useState(() => new Map());
@@ -24,7 +22,9 @@ export function useNoticeComposer(form, buildRequest) {
       idsByContent.set(content, randomUUID());
     }
     const { recipientCount } = await sendNotice({ ...request, id: idsByContent.get(content) });
-    showToast(t('notices.sent', { count: recipientCount }), recipientCount ? 'success' : 'warning');
-    closeScreen();
+    closeEditor(
+      t('notices.sent', { count: recipientCount }),
+      recipientCount ? 'success' : 'warning',
+    );
   });
 }

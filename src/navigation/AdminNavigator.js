@@ -3,16 +3,36 @@ import { STAFF_SCREENS } from './staffScreens';
 import { AttendanceSyncProvider } from '../contexts/AttendanceSyncContext';
 import { useMenuPrefetch } from '../hooks/prefetch';
 import { useLocaleSync } from '../hooks/profile';
+import ClosureEditorScreen from '../screens/admin/calendar/ClosureEditorScreen';
+import SchoolCalendarScreen from '../screens/admin/calendar/SchoolCalendarScreen';
+import ClassroomEditorScreen from '../screens/admin/classrooms/ClassroomEditorScreen';
+import ClassroomsScreen from '../screens/admin/classrooms/ClassroomsScreen';
+import InviteStaffScreen from '../screens/admin/staff/InviteStaffScreen';
+import StaffEditorScreen from '../screens/admin/staff/StaffEditorScreen';
+import StaffScreen from '../screens/admin/staff/StaffScreen';
+import StudentEditorScreen from '../screens/admin/students/StudentEditorScreen';
+import StudentsScreen from '../screens/admin/students/StudentsScreen';
+import AdminHomeScreen from '../screens/home/AdminHomeScreen';
 import SentNoticesScreen from '../screens/notices/SentNoticesScreen';
 import ProfileScreen from '../screens/profile/ProfileScreen';
 
 const ROUTES = {
   tabs: {
+    Home: AdminHomeScreen,
     Notices: SentNoticesScreen,
     Profile: ProfileScreen,
   },
   screens: {
     ...STAFF_SCREENS,
+    Students: StudentsScreen,
+    StudentEditor: StudentEditorScreen,
+    Classrooms: ClassroomsScreen,
+    ClassroomEditor: ClassroomEditorScreen,
+    Staff: StaffScreen,
+    StaffEditor: StaffEditorScreen,
+    InviteStaff: InviteStaffScreen,
+    SchoolCalendar: SchoolCalendarScreen,
+    ClosureEditor: ClosureEditorScreen,
   },
 };
 

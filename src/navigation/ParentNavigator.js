@@ -7,6 +7,8 @@ import ParentHomeScreen from '../screens/home/ParentHomeScreen';
 import DayMenuScreen from '../screens/menus/DayMenuScreen';
 import InboxScreen from '../screens/notices/InboxScreen';
 import NoticeDetailScreen from '../screens/notices/NoticeDetailScreen';
+import ChangePasswordScreen from '../screens/profile/ChangePasswordScreen';
+import LinkChildScreen from '../screens/profile/LinkChildScreen';
 import ProfileScreen from '../screens/profile/ProfileScreen';
 
 const ROUTES = {
@@ -18,6 +20,8 @@ const ROUTES = {
   screens: {
     DayMenu: DayMenuScreen,
     NoticeDetail: NoticeDetailScreen,
+    LinkChild: LinkChildScreen,
+    ChangePassword: ChangePasswordScreen,
   },
 };
 

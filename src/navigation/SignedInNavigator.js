@@ -7,12 +7,13 @@ import Button from '../components/Button';
 import LoadState from '../components/LoadState';
 import { ProfileProvider } from '../contexts/ProfileContext';
 import { useSession } from '../contexts/SessionContext';
-import { useProfileQuery } from '../hooks/profile';
+import { useCrashReportUser, useProfileQuery } from '../hooks/profile';
 import { useRealtimeUpdates } from '../hooks/useRealtimeUpdates';
 import { useLoadState } from '../hooks/useScreenQueries';
 import { useSignOut } from '../hooks/useSignOut';
 import NotEnrolledScreen from '../screens/auth/NotEnrolledScreen';
 import StatusScreen from '../screens/auth/StatusScreen';
+import DeleteAccountButton from '../screens/profile/DeleteAccountButton';
 
 const NAVIGATORS_BY_ROLE = {
   parent: ParentNavigator,
@@ -27,6 +28,7 @@ export default function SignedInNavigator() {
   const load = useLoadState([profileQuery]);
   const signOut = useSignOut();
   useRealtimeUpdates();
+  useCrashReportUser(profileQuery.data?.role);
 
   const signOutButton = (
     <Button variant="link" label={t('profile.signOut')} onPress={signOut.run} />
@@ -41,6 +43,7 @@ export default function SignedInNavigator() {
           onPress={load.refreshData}
         />
         {signOutButton}
+        <DeleteAccountButton />
       </NotEnrolledScreen>
     );
   }

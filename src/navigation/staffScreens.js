@@ -2,6 +2,7 @@ import AttendanceSheetScreen from '../screens/attendance/AttendanceSheetScreen';
 import RejectedRecordsScreen from '../screens/attendance/RejectedRecordsScreen';
 import ComposeDiningNoteScreen from '../screens/notices/ComposeDiningNoteScreen';
 import NoticeDetailScreen from '../screens/notices/NoticeDetailScreen';
+import ChangePasswordScreen from '../screens/profile/ChangePasswordScreen';
 
 /** The screens that monitors and admins share. */
 export const STAFF_SCREENS = {
@@ -9,4 +10,5 @@ export const STAFF_SCREENS = {
   RejectedRecords: RejectedRecordsScreen,
   ComposeDiningNote: ComposeDiningNoteScreen,
   NoticeDetail: NoticeDetailScreen,
+  ChangePassword: ChangePasswordScreen,
 };

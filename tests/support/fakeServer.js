@@ -39,6 +39,7 @@ export function createFakeServer(profile, routes) {
     'GET /school/calendar': CALENDAR,
     'GET /classrooms': { items: [CLASSROOM] },
     'GET /students': { items: [HUGO, LUCIA] },
+    'GET /overview': { studentCount: 2, dinerCount: 2, classroomCount: 1, staffCount: 2 },
     'GET /menus': { items: [] },
     'GET /notices': { items: [], nextCursor: null },
     'GET /attendance': ({ params }) => ({

@@ -42,6 +42,9 @@ function createFakeServices() {
       setItem: async (key, value) => secureItems.set(key, value),
       removeItem: async (key) => secureItems.delete(key),
     },
+    crashReporter: { setUser: jest.fn(), captureError: jest.fn() },
+    sharing: { shareText: jest.fn(), shareFile: jest.fn(), deleteCachedFiles: jest.fn() },
+    printer: { printHtml: jest.fn(), sharePdf: jest.fn() },
     push: {
       getPermission: jest.fn(async () => 'granted'),
       requestPermission: jest.fn(async () => 'granted'),

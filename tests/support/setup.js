@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { configureGlobal } from 'fast-check';
+import { Platform } from 'react-native';
+import reactNativePackage from 'react-native/package.json';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -20,6 +22,10 @@ jest.mock('@expo/vector-icons/FontAwesome6', () => 'Icon');
 jest.mock('expo-localization', () => ({ useLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
+
+// The preset reports version 1000.0.0, for which React Navigation loads a deprecated API.
+const [major, minor] = reactNativePackage.version.split('.').map(Number);
+Object.assign(Platform.constants.reactNativeVersion, { major, minor });
 
 configureGlobal({ seed: 1, numRuns: 100 });
 configure({ asyncUtilTimeout: 5000 });

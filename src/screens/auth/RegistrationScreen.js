@@ -4,18 +4,20 @@ import { useTranslation } from 'react-i18next';
 import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
+import CodeSubmitBar from '../../forms/CodeSubmitBar';
 import RegistrationForm from '../../forms/RegistrationForm';
-import SubmitBar from '../../forms/SubmitBar';
 import { useRegisterParent } from '../../hooks/auth';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useRegistrationLock } from '../../hooks/useRegistrationLock';
 
 export default function RegistrationScreen() {
   const { t } = useTranslation();
   const form = useForm({
     defaultValues: { schoolCode: '', studentCode: '', name: '', email: '', password: '' },
   });
-  const submit = useFormSubmit(form, useRegisterParent());
+  const { lockedUntil, sendCodeUnlessLocked } = useRegistrationLock(useRegisterParent());
+  const submit = useFormSubmit(form, sendCodeUnlessLocked);
   useDiscardPrompt(form.formState.isDirty);
   return (
     <Screen>
@@ -23,7 +25,12 @@ export default function RegistrationScreen() {
       <ScrollContent>
         <RegistrationForm form={form} onSubmit={submit.run} />
       </ScrollContent>
-      <SubmitBar form={form} submit={submit} label={t('auth.createAccount')} />
+      <CodeSubmitBar
+        form={form}
+        submit={submit}
+        lockedUntil={lockedUntil}
+        label={t('auth.createAccount')}
+      />
     </Screen>
   );
 }

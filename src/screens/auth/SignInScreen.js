@@ -35,11 +35,23 @@ export default function SignInScreen({ navigation }) {
               {t('auth.signIn')}
             </AppText>
             <SignInForm form={form} submit={submit} />
+            <Button
+              variant="link"
+              label={t('auth.forgotPassword')}
+              onPress={() =>
+                navigation.navigate('ForgotPassword', { email: form.getValues('email') })
+              }
+            />
           </Card>
           <Button
             variant="secondary"
             label={t('auth.openRegistration')}
             onPress={() => navigation.navigate('Registration')}
+          />
+          <Button
+            variant="link"
+            label={t('auth.openInvitation')}
+            onPress={() => navigation.navigate('AcceptInvitation')}
           />
           {SignInFooter && <SignInFooter />}
         </Stack>

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Avatar from '../../components/Avatar';
+import Button from '../../components/Button';
 import Card from '../../components/Card';
 import DietBadges from '../../components/DietBadges';
 import Hint from '../../components/Hint';
@@ -11,6 +13,7 @@ import { joinDetails } from '../../utils/text';
 
 export default function ChildrenSection() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { students } = useProfile();
   return (
     <>
@@ -29,6 +32,12 @@ export default function ChildrenSection() {
             <DietBadges student={student} />
           </ListRow>
         ))}
+        <Button
+          variant="link"
+          icon="plus"
+          label={t(students.length > 0 ? 'profile.linkAnotherChild' : 'profile.linkChild')}
+          onPress={() => navigation.navigate('LinkChild')}
+        />
       </Card>
       {students.length > 0 && <Hint>{t('profile.allergensHint')}</Hint>}
     </>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import ChildrenSection from './ChildrenSection';
+import DeleteAccountButton from './DeleteAccountButton';
 import SettingsSection from './SettingsSection';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
@@ -48,6 +49,7 @@ export default function ProfileScreen() {
           label={t('profile.signOut')}
           onPress={signOut.run}
         />
+        <DeleteAccountButton />
       </ScrollContent>
     </Screen>
   );

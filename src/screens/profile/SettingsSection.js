@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import PreferenceRow from './PreferenceRow';
 import Card from '../../components/Card';
 import IconTile from '../../components/IconTile';
+import ListRow from '../../components/ListRow';
 import SectionTitle from '../../components/SectionTitle';
 import SwitchRow from '../../components/SwitchRow';
 import { useProfile } from '../../contexts/ProfileContext';
@@ -12,6 +14,7 @@ import PushPermissionBanner from '../notices/PushPermissionBanner';
 
 export default function SettingsSection() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const profile = useProfile();
   const { mutateAsync, isPending, variables } = useProfileMutation();
   const toggleNotifications = useAction((notificationsOn) => mutateAsync({ notificationsOn }));
@@ -32,6 +35,11 @@ export default function SettingsSection() {
         )}
         <PreferenceRow name="language" icon="translate" values={['system', 'es', 'en']} />
         <PreferenceRow name="theme" icon="theme-light-dark" values={['system', 'light', 'dark']} />
+        <ListRow
+          leading={<IconTile icon="lock-outline" />}
+          title={t('profile.changePassword')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
       </Card>
     </>
   );

@@ -1,0 +1,4 @@
+export const crashReporterStandIn = {
+  setUser: () => {},
+  captureError: (error) => console.error(error),
+};

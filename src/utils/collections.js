@@ -1,0 +1,12 @@
+export function toggleItem(items, item) {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
+
+/** Returns the entries of `values` that differ from `initialValues`. */
+export function getChangedValues(values, initialValues) {
+  return Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialValues[name]),
+    ),
+  );
+}
