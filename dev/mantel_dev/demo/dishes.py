@@ -57,6 +57,17 @@ BREADS = [
     build_dish("Pan blanco", (85, 2.7, 0.6, 17), "gluten"),
 ]
 
+DINNER_SUGGESTIONS = [
+    "Crema de calabacín, tortilla francesa y fruta.",
+    "Ensalada de tomate, pescado blanco a la plancha y fruta.",
+    "Verduras al horno con arroz y fruta.",
+    "Sopa de verduras, pechuga de pavo y fruta.",
+]
+
+
+def select_dinner_suggestion(menu_date: date) -> str:
+    return DINNER_SUGGESTIONS[menu_date.toordinal() % len(DINNER_SUGGESTIONS)]
+
 
 def select_dishes(menu_date: date, today: date) -> list[Dish]:
     """Return one dish for each course. Today's dessert contains milk."""

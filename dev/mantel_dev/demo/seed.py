@@ -13,7 +13,7 @@ from mantel.schools.calendar import get_school_today, load_calendar
 from mantel.schools.models import School
 from mantel.students.models import Student
 from mantel.students.visibility import select_active_students
-from mantel_dev.demo.dishes import select_dishes
+from mantel_dev.demo.dishes import select_dinner_suggestion, select_dishes
 from mantel_dev.demo.notices import create_demo_notices
 from mantel_dev.demo.people import SCHOOL_CODE, create_demo_school, create_unenrolled_school
 from mantel_dev.factories import build_attendance, create_closure, create_menu_day
@@ -45,7 +45,14 @@ def seed_menus(session: Session, school: School, today: date) -> None:
     stored_dates = set(session.scalars(select(MenuDay.date).where(MenuDay.school_id == school.id)))
     for menu_date in set(school_days) - stored_dates:
         status = MenuStatus.DRAFT if menu_date == school_days[-1] else MenuStatus.PUBLISHED
-        create_menu_day(session, school, menu_date, select_dishes(menu_date, today), status=status)
+        create_menu_day(
+            session,
+            school,
+            menu_date,
+            select_dishes(menu_date, today),
+            status=status,
+            dinner_suggestion=select_dinner_suggestion(menu_date),
+        )
 
 
 def seed_attendance(session: Session, school: School, today: date) -> None:

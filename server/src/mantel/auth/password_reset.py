@@ -30,7 +30,7 @@ def request_password_reset(session: Session, services: Services, email: str) -> 
     reset = PasswordReset(user_id=user_id, expires_at=now + RESET_LIFETIME, task_due_at=now)
     session.add(reset)
     session.commit()
-    services.task_queue.enqueue_task(reset)
+    services.task_queue.enqueue_tasks([reset])
 
 
 def confirm_password_reset(

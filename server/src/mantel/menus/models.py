@@ -1,9 +1,9 @@
 import datetime as dt
 from enum import StrEnum
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, UniqueConstraint, func
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -25,3 +25,7 @@ class MenuDay(Base):
     status: Mapped[MenuStatus] = mapped_column(default=MenuStatus.DRAFT)
     # Serialized `Course` schemas in serving order. A course without dishes is not stored.
     courses: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
+    dinner_suggestion: Mapped[str] = mapped_column(default="")
+    # Changes on every write. A counter would repeat after a day is deleted and created again.
+    revision: Mapped[UUID] = mapped_column(default=uuid4, onupdate=uuid4)
+    updated_at: Mapped[dt.datetime] = mapped_column(default=func.now(), onupdate=func.now())

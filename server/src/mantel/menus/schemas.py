@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field, field_validator
 
 from mantel.core.allergens import AllergenList
-from mantel.core.schemas import Month, Name, Schema
+from mantel.core.schemas import ErrorResponse, Month, MultilineText, Name, Schema, SchoolDate
 from mantel.menus.models import MenuStatus
 
 MAX_DISHES_PER_COURSE = 10
@@ -41,6 +41,13 @@ class Course(Schema):
 
 
 class MenuDayRequest(Schema):
+    """`expectedRevision` is the edited copy's `revision`, or null for a new day.
+
+    The save answers 409 if it differs from the stored one, and is unconditional if it is omitted.
+    """
+
+    expected_revision: UUID | None = None
+    dinner_suggestion: Annotated[MultilineText, Field(max_length=300)] = ""
     courses: Annotated[list[Course], Field(max_length=len(CourseKind))]
 
     @field_validator("courses")
@@ -64,6 +71,12 @@ class MenuDayResponse(Schema):
     status: MenuStatus
     courses: list[Course]
     totals: NutritionTotals
+    dinner_suggestion: str
+    revision: UUID
+
+
+class MenuOutdatedResponse(ErrorResponse):
+    stored_day: MenuDayResponse | None
 
 
 class MenuDayList(Schema):
@@ -76,3 +89,44 @@ class PublishMonthRequest(Schema):
 
 class PublishMonthResponse(Schema):
     published_dates: list[dt.date]
+
+
+class DishList(Schema):
+    items: list[Dish]
+
+
+class AlertPreview(Schema):
+    student_name: str
+    allergens: AllergenList
+
+
+class AlertPreviewList(Schema):
+    items: list[AlertPreview]
+
+
+class CopyWeekRequest(Schema):
+    """Without `replaceDrafts`, a target week that has drafts answers 409."""
+
+    source_week_start: SchoolDate
+    target_week_start: SchoolDate
+    replace_drafts: bool | None = None
+
+
+class SkipReason(StrEnum):
+    PUBLISHED = "published"
+    CLOSED = "closed"
+    DRAFT_KEPT = "draft_kept"
+
+
+class SkippedDay(Schema):
+    date: dt.date
+    reason: SkipReason
+
+
+class CopyWeekResponse(Schema):
+    copied_dates: list[dt.date]
+    skipped_days: list[SkippedDay]
+
+
+class DraftsExistResponse(ErrorResponse):
+    dates: list[dt.date]

@@ -1,15 +1,19 @@
+"""Reading menus."""
+
 from datetime import date
 
-from sqlalchemy import Select, func, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
 from mantel.auth.models import Role, User
 from mantel.core.dates import get_month_range
-from mantel.menus.courses import parse_courses, serialize_courses
+from mantel.menus.courses import parse_courses
 from mantel.menus.models import MenuDay, MenuStatus
 from mantel.menus.nutrition import compute_totals
-from mantel.menus.schemas import MenuDayRequest, MenuDayResponse
+from mantel.menus.schemas import Dish, MenuDayResponse
+
+# About two school years.
+MAX_SUGGESTION_DAY_COUNT = 400
 
 
 def select_visible_menu_days(user: User) -> Select[MenuDay]:
@@ -28,36 +32,21 @@ def list_menu_days(session: Session, user: User, month: str) -> list[MenuDayResp
     return [build_menu_day_response(menu_day) for menu_day in menu_days]
 
 
-def save_menu_day(
-    session: Session, admin: User, menu_date: date, request: MenuDayRequest
-) -> MenuDayResponse:
-    """Create the day as a draft, or replace its courses and keep its status."""
-    courses = serialize_courses(request.courses)
-    menu_day = session.scalars(
-        insert(MenuDay)
-        .values(school_id=admin.school_id, date=menu_date, courses=courses)
-        .on_conflict_do_update(index_elements=["school_id", "date"], set_={"courses": courses})
-        .returning(MenuDay)
-    ).one()
-    session.commit()
-    return build_menu_day_response(menu_day)
+def find_menu_day(session: Session, user: User, menu_date: date) -> MenuDay | None:
+    return session.scalar(select_visible_menu_days(user).where(MenuDay.date == menu_date))
 
 
-def publish_month(session: Session, admin: User, month: str) -> list[date]:
-    """Publish the month's non-empty drafts and return their dates."""
-    published_dates = session.scalars(
-        update(MenuDay)
-        .where(
-            MenuDay.school_id == admin.school_id,
-            MenuDay.date.between(*get_month_range(month)),
-            MenuDay.status == MenuStatus.DRAFT,
-            func.jsonb_array_length(MenuDay.courses) > 0,
-        )
-        .values(status=MenuStatus.PUBLISHED)
-        .returning(MenuDay.date)
-    ).all()
-    session.commit()
-    return sorted(published_dates)
+def list_known_dishes(session: Session, admin: User) -> list[Dish]:
+    """Return the last saved version of each dish that the school has used."""
+    course_lists = session.scalars(
+        select_visible_menu_days(admin)
+        .with_only_columns(MenuDay.courses)
+        .order_by(MenuDay.updated_at.desc(), MenuDay.date.desc())
+        .limit(MAX_SUGGESTION_DAY_COUNT)
+    )
+    dishes = [dish for courses in course_lists for course in courses for dish in course["dishes"]]
+    latest_dishes_by_name = {dish["name"].casefold(): dish for dish in reversed(dishes)}
+    return [Dish.model_validate(dish) for dish in latest_dishes_by_name.values()]
 
 
 def build_menu_day_response(menu_day: MenuDay) -> MenuDayResponse:
@@ -68,4 +57,6 @@ def build_menu_day_response(menu_day: MenuDay) -> MenuDayResponse:
         status=menu_day.status,
         courses=courses,
         totals=compute_totals(courses),
+        dinner_suggestion=menu_day.dinner_suggestion,
+        revision=menu_day.revision,
     )

@@ -1,8 +1,10 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from mantel.auth.models import Role
@@ -28,6 +30,8 @@ class NoticeCategory(StrEnum):
     DID_NOT_EAT = "did_not_eat"
     TRIED_NEW_FOOD = "tried_new_food"
     WAS_UNWELL = "was_unwell"
+    # Set by the server only, together with `menu_change`.
+    ALLERGEN_ADDED = "allergen_added"
 
 
 class Notice(TaskRow):
@@ -49,6 +53,7 @@ class Notice(TaskRow):
     category: Mapped[NoticeCategory | None]
     title: Mapped[str]
     body: Mapped[str]
+    menu_change: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     sender_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     sender_role: Mapped[Role]
     sent_at: Mapped[datetime]

@@ -5,8 +5,9 @@ from uuid import UUID
 from pydantic import Field
 
 from mantel.auth.models import Role
+from mantel.core.allergens import Allergen
 from mantel.core.pagination import PageFilter
-from mantel.core.schemas import MultilineText, Schema, SingleLineText
+from mantel.core.schemas import MultilineText, Schema, SchoolDate, SingleLineText
 from mantel.notices.models import NoticeCategory, NoticeType, TargetType
 
 MAX_TITLE_LENGTH = 80
@@ -34,8 +35,15 @@ class NoticeFilter(PageFilter):
     type: NoticeType | None = None
 
 
-class NoticeResponse(Schema):
-    """`readAt` is set for parents only; `recipientCount` and `readCount` for staff only."""
+class MenuChange(Schema):
+    """The day and the added allergens of an `allergen_added` notice. Its body names the dishes."""
+
+    date: SchoolDate
+    allergens: list[Allergen]
+
+
+class NoticeHeader(Schema):
+    """A notice without its content."""
 
     id: UUID
     school_id: UUID
@@ -43,12 +51,18 @@ class NoticeResponse(Schema):
     target_type: TargetType
     target_id: UUID
     target_name: str
-    category: NoticeCategory | None
-    title: str
-    body: str
     sender_id: UUID | None
     sender_role: Role
     sent_at: datetime
+
+
+class NoticeResponse(NoticeHeader):
+    """`readAt` is set for parents only; `recipientCount` and `readCount` for staff only."""
+
+    category: NoticeCategory | None
+    title: str
+    body: str
+    menu_change: MenuChange | None
     read_at: datetime | None = None
     recipient_count: int | None = None
     read_count: int | None = None

@@ -7,14 +7,14 @@ from sqlalchemy import literal
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from mantel.auth.models import AuthSession, Role, User
+from mantel.auth.models import Role, User
 from mantel.core.errors import ConflictError, InvalidFieldError, PermissionDeniedError
 from mantel.core.services import Services
-from mantel.notices.models import Notice, NoticeRecipient, NoticeType, TargetType
+from mantel.notices.delivery import deliver_notices
+from mantel.notices.models import Notice, NoticeCategory, NoticeRecipient, NoticeType, TargetType
 from mantel.notices.schemas import MAX_DINING_BODY_LENGTH, NoticeCreate, NoticeResponse
 from mantel.notices.service import get_notice
 from mantel.notices.targets import resolve_target, select_target_parent_ids
-from mantel.notices.visibility import select_recipient_sessions
 
 
 def send_notice(
@@ -29,7 +29,7 @@ def send_notice(
     notice = add_notice(session, sender, notice_id, request, services.clock())
     session.commit()
     if notice is not None:
-        deliver_notice(session, services, notice)
+        deliver_notices(session, services, [notice])
     elif session.get_one(Notice, notice_id).sender_id != sender.id:
         raise ConflictError("notice_id_taken", f"id {notice_id} belongs to another sender")
     return get_notice(session, sender, notice_id)
@@ -38,6 +38,8 @@ def send_notice(
 def validate_dining_note(sender: User, request: NoticeCreate) -> None:
     if sender.role is Role.MONITOR and request.target_type is not TargetType.STUDENT:
         raise PermissionDeniedError("forbidden", "Role monitor requires targetType student")
+    if request.category is NoticeCategory.ALLERGEN_ADDED:
+        raise InvalidFieldError("category", "invalid", "category allergen_added is reserved")
     if not request.category and not request.body:
         raise InvalidFieldError("body", "required", "A dining note requires category or body")
     if len(request.body) > MAX_DINING_BODY_LENGTH:
@@ -89,12 +91,3 @@ def add_notice(
         recipients = select_target_parent_ids(target).add_columns(literal(notice_id))
         session.execute(insert(NoticeRecipient).from_select(["user_id", "notice_id"], recipients))
     return notice
-
-
-def deliver_notice(session: Session, services: Services, notice: Notice) -> None:
-    auth_session_ids = session.scalars(
-        select_recipient_sessions(notice.id, services.clock()).with_only_columns(AuthSession.id)
-    ).all()
-    payload = NoticeResponse.model_validate(notice).model_dump(mode="json", by_alias=True)
-    services.realtime.emit_event("notice:new", payload, auth_session_ids)
-    services.task_queue.enqueue_task(notice)

@@ -15,7 +15,7 @@ from mantel.tasks.runner import TaskDefinition
 
 def push_notice(session: Session, services: Services, notice: Notice) -> None:
     rows = session.execute(
-        select_recipient_sessions(notice.id, services.clock())
+        select_recipient_sessions([notice.id], services.clock())
         .with_only_columns(AuthSession.push_token, AuthSession.push_platform, User.locale)
         .where(
             AuthSession.push_token.is_not(None),

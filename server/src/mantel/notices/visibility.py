@@ -1,5 +1,6 @@
 """Who receives a notice, and who may still see it."""
 
+from collections.abc import Collection
 from datetime import datetime
 from typing import Any
 from uuid import UUID
@@ -22,6 +23,7 @@ NOTICE_COLUMNS = (
     Notice.category,
     Notice.title,
     Notice.body,
+    Notice.menu_change,
     Notice.sender_id,
     Notice.sender_role,
     Notice.sent_at,
@@ -67,11 +69,11 @@ def select_visible_notices(user: User) -> Select[*tuple[Any, ...]]:
             )
 
 
-def select_recipient_sessions(notice_id: UUID, now: datetime) -> Select[AuthSession]:
-    """Select the auth sessions that may receive events and pushes about the notice."""
+def select_recipient_sessions(notice_ids: Collection[UUID], now: datetime) -> Select[AuthSession]:
+    """Select the auth sessions that may receive events and pushes about `notice_ids`."""
     return (
         select_active_sessions(now)
         .join(NoticeRecipient, NoticeRecipient.user_id == User.id)
         .join(Notice, Notice.id == NoticeRecipient.notice_id)
-        .where(Notice.id == notice_id, School.enrolled, IS_RECIPIENT_IN_TARGET)
+        .where(Notice.id.in_(notice_ids), School.enrolled, IS_RECIPIENT_IN_TARGET)
     )

@@ -1,3 +1,4 @@
+import time
 from collections.abc import Collection, Mapping
 from uuid import UUID
 
@@ -6,6 +7,8 @@ import socketio
 from mantel.core.settings import Settings
 
 PUBLISH_TIMEOUT_SECONDS = 0.25
+# After a timeout, events are dropped for this long, so that a batch waits for Redis only once.
+SUSPENSION_SECONDS = 2
 
 
 def get_session_room(auth_session_id: UUID) -> str:
@@ -21,6 +24,7 @@ class RealtimePublisher:
     """
 
     def __init__(self, settings: Settings) -> None:
+        self._suspended_until = 0.0
         self._manager = socketio.RedisManager(
             settings.redis_url,
             channel=settings.socket_channel,
@@ -37,5 +41,11 @@ class RealtimePublisher:
         # python-socketio broadcasts to every client of every school when `to` is empty.
         if not auth_session_ids:
             return
+        start_time = time.monotonic()
+        if start_time < self._suspended_until:
+            return
         rooms = [get_session_room(auth_session_id) for auth_session_id in auth_session_ids]
         self._manager.emit(event_name, payload, to=rooms)
+        # The manager tries twice and logs a failure without raising, so only its duration shows it.
+        if time.monotonic() - start_time >= 2 * PUBLISH_TIMEOUT_SECONDS:
+            self._suspended_until = time.monotonic() + SUSPENSION_SECONDS

@@ -43,7 +43,7 @@ def send_invitation(
     else:
         invitation.task_due_at = now
         session.commit()
-        services.task_queue.enqueue_task(invitation)
+        services.task_queue.enqueue_tasks([invitation])
     return response
 
 

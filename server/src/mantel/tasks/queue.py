@@ -1,4 +1,5 @@
 import logging
+from collections.abc import Sequence
 
 from celery import Celery
 from kombu.exceptions import OperationalError
@@ -25,10 +26,10 @@ class TaskQueue:
             },
         )
 
-    def enqueue_task(self, row: TaskRow) -> None:
-        """Enqueue the task of a committed `row`. On failure, the periodic scan enqueues it."""
-        task_name = get_task_name(type(row))
+    def enqueue_tasks(self, rows: Sequence[TaskRow]) -> None:
+        """Enqueue the tasks of committed `rows`. On failure, the periodic scan enqueues them."""
         try:
-            self._celery.send_task(task_name, args=(str(row.id),))
+            for row in rows:
+                self._celery.send_task(get_task_name(type(row)), args=(str(row.id),))
         except OperationalError:
-            logger.warning("Broker unavailable: %s stays pending for row %s", task_name, row.id)
+            logger.warning("Broker unavailable: up to %d tasks stay pending", len(rows))

@@ -97,6 +97,9 @@ def upgrade() -> None:
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("status", sa.Enum("draft", "published", name="menustatus"), nullable=False),
         sa.Column("courses", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("dinner_suggestion", sa.Text(), nullable=False),
+        sa.Column("revision", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["school_id"], ["schools.id"], name=op.f("fk_menu_days_school_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_menu_days")),
         sa.UniqueConstraint("school_id", "date", name=op.f("uq_menu_days_school_id_date")),
@@ -171,12 +174,16 @@ def upgrade() -> None:
                 "did_not_eat",
                 "tried_new_food",
                 "was_unwell",
+                "allergen_added",
                 name="noticecategory",
             ),
             nullable=True,
         ),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "menu_change", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
         sa.Column("sender_id", sa.Uuid(), nullable=True),
         sa.Column(
             "sender_role", sa.Enum("parent", "monitor", "admin", name="role"), nullable=False
