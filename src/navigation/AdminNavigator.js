@@ -7,6 +7,9 @@ import ClosureEditorScreen from '../screens/admin/calendar/ClosureEditorScreen';
 import SchoolCalendarScreen from '../screens/admin/calendar/SchoolCalendarScreen';
 import ClassroomEditorScreen from '../screens/admin/classrooms/ClassroomEditorScreen';
 import ClassroomsScreen from '../screens/admin/classrooms/ClassroomsScreen';
+import AdminMenusScreen from '../screens/admin/menus/AdminMenusScreen';
+import CopyWeekScreen from '../screens/admin/menus/CopyWeekScreen';
+import MenuEditorScreen from '../screens/admin/menus/MenuEditorScreen';
 import InviteStaffScreen from '../screens/admin/staff/InviteStaffScreen';
 import StaffEditorScreen from '../screens/admin/staff/StaffEditorScreen';
 import StaffScreen from '../screens/admin/staff/StaffScreen';
@@ -19,11 +22,14 @@ import ProfileScreen from '../screens/profile/ProfileScreen';
 const ROUTES = {
   tabs: {
     Home: AdminHomeScreen,
+    Menus: AdminMenusScreen,
     Notices: SentNoticesScreen,
     Profile: ProfileScreen,
   },
   screens: {
     ...STAFF_SCREENS,
+    MenuEditor: MenuEditorScreen,
+    CopyWeek: CopyWeekScreen,
     Students: StudentsScreen,
     StudentEditor: StudentEditorScreen,
     Classrooms: ClassroomsScreen,

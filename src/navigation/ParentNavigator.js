@@ -5,6 +5,7 @@ import { useLocaleSync } from '../hooks/profile';
 import { usePushRegistration } from '../hooks/push';
 import ParentHomeScreen from '../screens/home/ParentHomeScreen';
 import DayMenuScreen from '../screens/menus/DayMenuScreen';
+import MenuCalendarScreen from '../screens/menus/MenuCalendarScreen';
 import InboxScreen from '../screens/notices/InboxScreen';
 import NoticeDetailScreen from '../screens/notices/NoticeDetailScreen';
 import ChangePasswordScreen from '../screens/profile/ChangePasswordScreen';
@@ -14,6 +15,7 @@ import ProfileScreen from '../screens/profile/ProfileScreen';
 const ROUTES = {
   tabs: {
     Home: ParentHomeScreen,
+    Menus: MenuCalendarScreen,
     Notices: InboxScreen,
     Profile: ProfileScreen,
   },

@@ -9,6 +9,7 @@ import { radii, sizes } from '../theme/metrics';
 
 const ICONS_BY_ROUTE_NAME = {
   Home: 'home-variant',
+  Menus: 'calendar-month',
   Notices: 'bell',
   Profile: 'account-circle',
 };

@@ -9,7 +9,16 @@ export const attendanceSymbols = {
 export const noticeSymbols = {
   dining: { icon: 'silverware-fork-knife', tone: 'success' },
   school: { icon: 'bullhorn-outline', tone: 'primary' },
+  allergenAlert: { icon: 'alert', tone: 'danger' },
 };
+
+export const menuStatusSymbols = {
+  published: { icon: 'check', tone: 'success' },
+  draft: { icon: 'pencil', tone: 'warning' },
+  empty: { icon: 'plus', tone: 'primary' },
+};
+
+export const closureSymbol = { icon: 'minus-circle-outline', tone: 'neutral' };
 
 export const courseIcons = {
   first: 'bowl-mix-outline',

@@ -1,3 +1,5 @@
+import { capitalizeText } from './text';
+
 export const ALLERGENS = [
   'gluten',
   'crustaceans',
@@ -43,4 +45,8 @@ export function hasConflict(menuDay, student) {
 
 export function formatAllergenNames(t, allergens) {
   return allergens.map((allergen) => t(`allergens.${allergen}`).toLowerCase()).join(', ');
+}
+
+export function describeAllergens(t, allergens) {
+  return capitalizeText(formatAllergenNames(t, allergens)) || t('menus.noAllergens');
 }

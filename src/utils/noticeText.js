@@ -1,3 +1,4 @@
+import { formatAllergenNames } from './allergens';
 import { getFirstName, joinDetails } from './text';
 
 export function getNoticeTitle(t, notice) {
@@ -7,8 +8,15 @@ export function getNoticeTitle(t, notice) {
   return notice.title || t('notices.diningNote');
 }
 
-export function getNoticeBody(t, notice) {
-  return notice.body;
+export function getNoticeBody(t, { body, menuChange }, formatDate) {
+  if (!menuChange) {
+    return body;
+  }
+  return t('notices.allergenAdded', {
+    date: formatDate(menuChange.date),
+    allergens: formatAllergenNames(t, menuChange.allergens),
+    dishes: body,
+  });
 }
 
 export function getTargetLabel(t, notice) {

@@ -42,6 +42,15 @@ export default function AdminShortcuts({ overview }) {
       ),
     },
     {
+      routeName: 'Menus',
+      icon: 'silverware-fork-knife',
+      title: t('tabs.Menus'),
+      summary:
+        overview.draftDayCount > 0
+          ? t('menuAdmin.draftCount', { count: overview.draftDayCount })
+          : t('menuAdmin.publishedCount', { count: overview.publishedDayCount }),
+    },
+    {
       routeName: 'Notices',
       icon: 'bullhorn-outline',
       title: t('notices.title'),

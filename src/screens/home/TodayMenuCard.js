@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import DishSummaryRow from './DishSummaryRow';
 import Card from '../../components/Card';
 import Hint from '../../components/Hint';
 import Icon from '../../components/Icon';
@@ -12,6 +11,7 @@ import Stack from '../../components/Stack';
 import { useFormatters, useToday } from '../../contexts/ProfileContext';
 import { listDishes } from '../../utils/allergens';
 import { findClosure } from '../../utils/schoolDays';
+import DishSummaryRow from '../menus/DishSummaryRow';
 
 export default function TodayMenuCard({ child, calendar, query }) {
   const { t } = useTranslation();

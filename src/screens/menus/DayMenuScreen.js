@@ -6,6 +6,8 @@ import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
 import HeaderStats from '../../components/HeaderStats';
 import IconButton from '../../components/IconButton';
+import IconTile from '../../components/IconTile';
+import RowCard from '../../components/RowCard';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { useFormatters } from '../../contexts/ProfileContext';
@@ -35,7 +37,7 @@ export default function DayMenuScreen({ navigation }) {
 
   const closure = calendar && findClosure(calendar, date);
   const isClosed = calendar && !isSchoolDay(calendar, date);
-  const menuDay = closure ? null : menuQuery.data;
+  const menuDay = menuQuery.data;
   const previousDate = calendar && findPreviousSchoolDay(calendar, date);
   const nextDate = calendar && findNextSchoolDay(calendar, date);
 
@@ -79,6 +81,13 @@ export default function DayMenuScreen({ navigation }) {
         {listDishes(menuDay).map((dish, index) => (
           <DishCard key={index} dish={dish} child={child} />
         ))}
+        {Boolean(menuDay?.dinnerSuggestion) && (
+          <RowCard
+            leading={<IconTile icon="weather-night" tone="success" />}
+            title={t('menus.dinnerSuggestion')}
+            subtitle={menuDay.dinnerSuggestion}
+          />
+        )}
         {!menuDay && (
           <EmptyState
             icon={isClosed ? 'calendar-remove-outline' : 'silverware-clean'}

@@ -13,12 +13,12 @@ import { getNoticeBody, getNoticeTitle, getTargetLabel } from '../../utils/notic
 
 export default function NoticeCard({ notice }) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
-  const body = getNoticeBody(t, notice);
+  const { formatDate, formatDateTime } = useFormatters();
+  const body = getNoticeBody(t, notice, formatDate);
   return (
     <Card gap="lg">
       <Row align="flex-start">
-        <IconTile {...noticeSymbols[notice.type]} />
+        <IconTile {...noticeSymbols[notice.menuChange ? 'allergenAlert' : notice.type]} />
         <Stack gap="none" grow>
           <AppText role="heading" variant="heading" selectable>
             {getNoticeTitle(t, notice)}

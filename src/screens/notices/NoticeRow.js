@@ -18,15 +18,15 @@ export default function NoticeRow({ notice, showsBody }) {
   const colors = useColors();
   const navigation = useNavigation();
   const { role } = useProfile();
-  const { formatRecentInstant } = useFormatters();
+  const { formatDate, formatRecentInstant } = useFormatters();
   const isUnread = role === 'parent' && !notice.readAt;
-  const body = getNoticeBody(t, notice);
+  const body = getNoticeBody(t, notice, formatDate);
   return (
     <Touchable
       style={styles.row}
       onPress={() => navigation.navigate('NoticeDetail', { noticeId: notice.id })}
     >
-      <IconTile {...noticeSymbols[notice.type]} />
+      <IconTile {...noticeSymbols[notice.menuChange ? 'allergenAlert' : notice.type]} />
       <Stack gap="none" grow>
         <AppText weight={isUnread ? 'bold' : 'regular'} numberOfLines={2}>
           {getNoticeTitle(t, notice)}
