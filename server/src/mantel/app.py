@@ -7,6 +7,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 
+from mantel.absences.router import router as absences_router
 from mantel.attendance.router import router as attendance_router
 from mantel.auth.router import router as auth_router
 from mantel.classrooms.router import router as classrooms_router
@@ -35,6 +36,7 @@ ROUTERS = [
     students_router,
     menus_router,
     attendance_router,
+    absences_router,
     notices_router,
     staff_router,
     overview_router,

@@ -6,16 +6,14 @@ from uuid import UUID
 from pydantic import AwareDatetime, Field, computed_field
 
 from mantel.attendance.models import AttendanceState
-from mantel.core.schemas import ErrorResponse, Schema, SchoolDate
+from mantel.core.schemas import DateRange, ErrorResponse, Schema
 
 MAX_BATCH_SIZE = 500
 
 
-class AttendanceFilter(Schema):
+class AttendanceFilter(DateRange):
     """`classroomId` or `studentId` is required, unless the range is a single date."""
 
-    start_date: SchoolDate
-    end_date: SchoolDate
     classroom_id: UUID | None = None
     student_id: UUID | None = None
 

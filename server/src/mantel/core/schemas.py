@@ -53,6 +53,13 @@ class UpdateSchema(Schema):
             setattr(row, field_name, value)
 
 
+class DateRange(Schema):
+    """Both dates are inclusive."""
+
+    start_date: SchoolDate
+    end_date: SchoolDate
+
+
 class EmptyResponse(Schema):
     pass
 

@@ -6,7 +6,7 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field
 
-from mantel.core.schemas import Code, Name, Schema, SchoolDate
+from mantel.core.schemas import Code, DateRange, Name, Schema
 
 
 def validate_school_code(code: str) -> str:
@@ -42,10 +42,8 @@ class SchoolUpdate(Schema):
     open_weekdays: Annotated[set[Annotated[int, Field(ge=1, le=7)]], Field(min_length=1)]
 
 
-class ClosureRequest(Schema):
+class ClosureRequest(DateRange):
     name: Name
-    start_date: SchoolDate
-    end_date: SchoolDate
 
 
 class ClosureResponse(Schema):

@@ -289,6 +289,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_students_classroom_id"), "students", ["classroom_id"], unique=False)
     op.create_table(
+        "absence_reports",
+        sa.Column("student_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_absence_reports_school_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["student_id"], ["students.id"], name=op.f("fk_absence_reports_student_id")
+        ),
+        sa.PrimaryKeyConstraint("student_id", "date", name=op.f("pk_absence_reports")),
+    )
+    op.create_index(
+        op.f("ix_absence_reports_school_id_date"),
+        "absence_reports",
+        ["school_id", "date"],
+        unique=False,
+    )
+    op.create_table(
         "attendance",
         sa.Column("student_id", sa.Uuid(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
