@@ -85,6 +85,8 @@ export class Phone {
     await this.page.route(`${APP_URL}/**`, async (route) =>
       route.fulfill({ response: await route.fetch() }),
     );
+    // Chromium treats a page served this way as public, which blocks its calls to the local API.
+    await this.page.context().grantPermissions(['local-network-access']);
     await this.page.context().setOffline(isOffline);
   }
 

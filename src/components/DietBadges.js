@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import AllergenBadge from './AllergenBadge';
 import Badge from './Badge';
 import Row from './Row';
+import { describeConflict } from '../utils/allergens';
 
 /** The student's allergens and diet note. An allergen in `conflicts` names its dishes. */
 export default function DietBadges({ student, conflicts = [] }) {
@@ -15,13 +16,13 @@ export default function DietBadges({ student, conflicts = [] }) {
   }
   return (
     <Row gap="xs" wrap>
-      {conflicts.map(({ allergen, dishNames }) => (
+      {conflicts.map((conflict) => (
         <Badge
-          key={allergen}
+          key={conflict.allergen}
           tone="danger"
           icon="alert"
           isSolid
-          label={`${t(`allergens.${allergen}`)}: ${dishNames.join(', ')}`}
+          label={describeConflict(t, conflict)}
         />
       ))}
       {otherAllergens.map((allergen) => (

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import AppText from './AppText';
 import HeaderPanel from './HeaderPanel';
+import Icon from './Icon';
 import Stack from './Stack';
 import { spacing } from '../theme/metrics';
 
@@ -19,10 +20,16 @@ export default function HeaderStats({ stats, onPress }) {
           </AppText>
         </Stack>
       ))}
+      {onPress && (
+        <Stack style={styles.chevron}>
+          <Icon name="chevron-right" color="onHeader" />
+        </Stack>
+      )}
     </HeaderPanel>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { alignItems: 'flex-start', gap: spacing.xs },
+  chevron: { alignSelf: 'center' },
 });

@@ -4,6 +4,7 @@ import * as attendanceApi from '../api/attendance';
 import { useProfile } from '../contexts/ProfileContext';
 import { useApiClient } from '../contexts/SessionContext';
 import { mergeRecords } from '../utils/attendanceQueue';
+import { getMonthRange } from '../utils/dates';
 
 function getDayKey(date) {
   return ['attendance', 'day', date];
@@ -21,6 +22,15 @@ export function getAttendanceDayOptions(client, role, date) {
 /** Returns every record of `date` that the user may see. */
 export function useAttendanceDayQuery(date) {
   return useQuery(getAttendanceDayOptions(useApiClient(), useProfile().role, date));
+}
+
+export function useStudentMonthQuery(studentId, month) {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: ['attendance', 'student', studentId, month],
+    queryFn: () => attendanceApi.listAttendance(client, { studentId, ...getMonthRange(month) }),
+    meta: { offlineDays: 30 },
+  });
 }
 
 /** Returns a function that adds acknowledged records to the cache, before they leave the queue. */

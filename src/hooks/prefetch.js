@@ -2,6 +2,7 @@
 // sign-in and on each foreground or reconnect, and stored for offline use.
 import { useQueries } from '@tanstack/react-query';
 
+import { useAbsencesQuery } from './absences';
 import { getAttendanceDayOptions } from './attendance';
 import { useClassroomsQuery } from './classrooms';
 import { useMenuMonthQuery } from './menus';
@@ -26,6 +27,7 @@ export function useAttendancePrefetch() {
   const dates = calendar ? listMonitorDates(calendar, today) : [];
   useClassroomsQuery();
   useStudentsQuery();
+  useAbsencesQuery();
   // Early in a month, the oldest editable day is in the previous one.
   useMenuMonthQuery(getMonth(dates[0] ?? today));
   useQueries({ queries: dates.map((date) => getAttendanceDayOptions(client, 'monitor', date)) });

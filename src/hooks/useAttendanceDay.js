@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { useAbsencesQuery } from './absences';
 import { useAttendanceDayQuery } from './attendance';
 import { useMenuDayQuery } from './menus';
 import { useCalendarQuery } from './school';
@@ -8,8 +9,9 @@ import { useScreenQueries } from './useScreenQueries';
 import { useAttendanceSync } from '../contexts/AttendanceSyncContext';
 
 /**
- * Loads the `day` argument of `buildAttendanceRows`. Only the roster and the calendar are
- * required, so that a sheet opens without a connection on a date that was never fetched.
+ * Loads the `day` argument of `buildAttendanceRows`. `load` needs only the roster and the
+ * calendar, so that a sheet opens without a connection on a date that was never fetched.
+ * `completeLoad` needs every query.
  */
 export function useAttendanceDay(date, ...extraQueries) {
   const { queue } = useAttendanceSync();
@@ -17,11 +19,13 @@ export function useAttendanceDay(date, ...extraQueries) {
   const studentsQuery = useStudentsQuery();
   const recordsQuery = useAttendanceDayQuery(date);
   const menuQuery = useMenuDayQuery(date);
+  const absencesQuery = useAbsencesQuery();
   const load = useScreenQueries(
     calendarQuery,
     studentsQuery,
     recordsQuery,
     menuQuery,
+    absencesQuery,
     ...extraQueries,
   );
 
@@ -31,9 +35,10 @@ export function useAttendanceDay(date, ...extraQueries) {
       queue,
       students: studentsQuery.data ?? [],
       records: recordsQuery.data ?? [],
+      absences: absencesQuery.data ?? [],
       menuDay: menuQuery.data,
     }),
-    [date, queue, studentsQuery.data, recordsQuery.data, menuQuery.data],
+    [date, queue, studentsQuery.data, recordsQuery.data, absencesQuery.data, menuQuery.data],
   );
 
   const isReady = Boolean(calendarQuery.data && studentsQuery.data);
@@ -41,6 +46,7 @@ export function useAttendanceDay(date, ...extraQueries) {
     day,
     calendar: calendarQuery.data,
     hasLoadedRecords: recordsQuery.data !== undefined,
+    completeLoad: load,
     load: isReady ? { ...load, status: 'ready' } : load,
   };
 }

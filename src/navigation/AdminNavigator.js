@@ -15,6 +15,7 @@ import StaffEditorScreen from '../screens/admin/staff/StaffEditorScreen';
 import StaffScreen from '../screens/admin/staff/StaffScreen';
 import StudentEditorScreen from '../screens/admin/students/StudentEditorScreen';
 import StudentsScreen from '../screens/admin/students/StudentsScreen';
+import TodayScreen from '../screens/admin/today/TodayScreen';
 import AdminHomeScreen from '../screens/home/AdminHomeScreen';
 import SentNoticesScreen from '../screens/notices/SentNoticesScreen';
 import ProfileScreen from '../screens/profile/ProfileScreen';
@@ -28,6 +29,7 @@ const ROUTES = {
   },
   screens: {
     ...STAFF_SCREENS,
+    Today: TodayScreen,
     MenuEditor: MenuEditorScreen,
     CopyWeek: CopyWeekScreen,
     Students: StudentsScreen,

@@ -3,6 +3,8 @@ import { SelectedChildProvider } from '../contexts/SelectedChildContext';
 import { useMenuPrefetch } from '../hooks/prefetch';
 import { useLocaleSync } from '../hooks/profile';
 import { usePushRegistration } from '../hooks/push';
+import ChildAttendanceScreen from '../screens/attendance/ChildAttendanceScreen';
+import ReportAbsenceScreen from '../screens/attendance/ReportAbsenceScreen';
 import ParentHomeScreen from '../screens/home/ParentHomeScreen';
 import DayMenuScreen from '../screens/menus/DayMenuScreen';
 import MenuCalendarScreen from '../screens/menus/MenuCalendarScreen';
@@ -22,6 +24,8 @@ const ROUTES = {
   screens: {
     DayMenu: DayMenuScreen,
     NoticeDetail: NoticeDetailScreen,
+    ChildAttendance: ChildAttendanceScreen,
+    ReportAbsence: ReportAbsenceScreen,
     LinkChild: LinkChildScreen,
     ChangePassword: ChangePasswordScreen,
   },

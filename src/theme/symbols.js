@@ -6,6 +6,8 @@ export const attendanceSymbols = {
   excused: { icon: 'file-document-outline', tone: 'warning' },
 };
 
+export const absenceReportSymbol = { icon: 'calendar-account-outline', tone: 'primary' };
+
 export const noticeSymbols = {
   dining: { icon: 'silverware-fork-knife', tone: 'success' },
   school: { icon: 'bullhorn-outline', tone: 'primary' },

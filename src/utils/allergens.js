@@ -50,3 +50,7 @@ export function formatAllergenNames(t, allergens) {
 export function describeAllergens(t, allergens) {
   return capitalizeText(formatAllergenNames(t, allergens)) || t('menus.noAllergens');
 }
+
+export function describeConflict(t, { allergen, dishNames }) {
+  return `${t(`allergens.${allergen}`)}: ${dishNames.join(', ')}`;
+}

@@ -9,7 +9,9 @@ function indexByStudentId(records) {
  * Returns the rows of one attendance sheet: the classroom's current diners, and read-only rows
  * for students who have a record there but have since moved, unenrolled or been archived.
  */
-export function buildAttendanceRows(classroomId, { date, students, records, queue, menuDay }) {
+export function buildAttendanceRows(classroomId, day) {
+  const { date, students, records, queue, absences, menuDay } = day;
+  const reportsByStudentId = indexByStudentId(absences.filter((report) => report.date === date));
   const storedByStudentId = indexByStudentId(records);
   const queuedByStudentId = indexByStudentId(queue.filter((record) => record.date === date));
 
@@ -30,6 +32,7 @@ export function buildAttendanceRows(classroomId, { date, students, records, queu
       updatedAt: record?.updatedAt,
       isPending: Boolean(queued?.pendingSync),
       rejectionCode: queued?.rejectionCode,
+      isAbsenceReported: reportsByStudentId.has(student.id),
       isFormerDiner: !dinerIds.has(student.id),
       conflicts: listConflicts(menuDay, student),
     };
@@ -45,9 +48,15 @@ export function summarizeRows(rows) {
   };
 }
 
+export function getDefaultState(row) {
+  return row.isAbsenceReported ? 'excused' : 'present';
+}
+
 /** Returns `draftStates`, keyed by student id, with every unmarked row filled in. */
 export function fillUnmarkedRows(rows, draftStates) {
-  const defaultEntries = rows.filter((row) => !row.state).map((row) => [row.student.id, 'present']);
+  const defaultEntries = rows
+    .filter((row) => !row.state)
+    .map((row) => [row.student.id, getDefaultState(row)]);
   return { ...Object.fromEntries(defaultEntries), ...draftStates };
 }
 

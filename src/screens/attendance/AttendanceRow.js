@@ -4,11 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import StateToggle from './StateToggle';
 import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import DietBadges from '../../components/DietBadges';
 import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
 import { spacing } from '../../theme/metrics';
+import { absenceReportSymbol } from '../../theme/symbols';
 
 function AttendanceRow({ row, draftState, isEditable, onChangeState, onPressName }) {
   const { t } = useTranslation();
@@ -36,6 +38,15 @@ function AttendanceRow({ row, draftState, isEditable, onChangeState, onPressName
         />
       </Row>
       <DietBadges student={student} conflicts={conflicts} />
+      {row.isAbsenceReported && (
+        <Row>
+          <Badge
+            icon={absenceReportSymbol.icon}
+            tone="warning"
+            label={t('absences.familyReported')}
+          />
+        </Row>
+      )}
       {isFormerDiner && (
         <AppText variant="caption" color="textSecondary">
           {t('attendance.formerDiner')}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import AppText from '../../components/AppText';
@@ -5,6 +6,7 @@ import HeaderPanel from '../../components/HeaderPanel';
 import Icon from '../../components/Icon';
 import Stack from '../../components/Stack';
 import { useFormatters, useToday } from '../../contexts/ProfileContext';
+import { hasAbsenceReport } from '../../utils/absences';
 import { isSchoolDay } from '../../utils/schoolDays';
 import { getFirstName, joinDetails } from '../../utils/text';
 
@@ -14,12 +16,14 @@ const ICONS_BY_STATUS = {
   excused: { name: 'file-document', color: 'onHeaderWarning' },
   notDiner: { name: 'home-outline', color: 'onHeader' },
   closed: { name: 'calendar-remove-outline', color: 'onHeader' },
+  reported: { name: 'calendar-account-outline', color: 'onHeaderWarning' },
   unmarked: { name: 'clock-outline', color: 'onHeader' },
   loading: { name: 'dots-horizontal-circle-outline', color: 'onHeader' },
   unavailable: { name: 'cloud-off-outline', color: 'onHeader' },
 };
 
-export default function AttendanceStatusPanel({ child, calendar, query }) {
+export default function AttendanceStatusPanel({ child, calendar, absences, query }) {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const today = useToday();
   const { formatTime } = useFormatters();
@@ -38,12 +42,12 @@ export default function AttendanceStatusPanel({ child, calendar, query }) {
     if (!query.data) {
       return query.isLoading ? 'loading' : 'unavailable';
     }
-    return 'unmarked';
+    return hasAbsenceReport(absences, child.id, today) ? 'reported' : 'unmarked';
   }
 
   const status = getStatus();
   return (
-    <HeaderPanel>
+    <HeaderPanel onPress={() => navigation.navigate('ChildAttendance', { studentId: child.id })}>
       <Icon size="lg" {...ICONS_BY_STATUS[status]} />
       <Stack gap="none" grow>
         <AppText weight="bold" color="onHeader">
@@ -56,6 +60,7 @@ export default function AttendanceStatusPanel({ child, calendar, query }) {
           )}
         </AppText>
       </Stack>
+      <Icon name="chevron-right" color="onHeader" />
     </HeaderPanel>
   );
 }

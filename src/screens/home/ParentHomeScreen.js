@@ -4,21 +4,24 @@ import AttendanceStatusPanel from './AttendanceStatusPanel';
 import LatestNoticesCard from './LatestNoticesCard';
 import NoChildrenState from './NoChildrenState';
 import TodayMenuCard from './TodayMenuCard';
+import Button from '../../components/Button';
 import ChildSelector from '../../components/ChildSelector';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import TabHeader from '../../components/TabHeader';
 import { useFormatters, useProfile, useToday } from '../../contexts/ProfileContext';
 import { useSelectedChild } from '../../contexts/SelectedChildContext';
+import { useAbsencesQuery } from '../../hooks/absences';
 import { useAttendanceDayQuery } from '../../hooks/attendance';
 import { useMenuDayQuery } from '../../hooks/menus';
 import { useNoticesQuery } from '../../hooks/notices';
 import { useProfileQuery } from '../../hooks/profile';
 import { useCalendarQuery } from '../../hooks/school';
 import { useScreenQueries } from '../../hooks/useScreenQueries';
+import { absenceReportSymbol } from '../../theme/symbols';
 import { getFirstName, joinDetails } from '../../utils/text';
 
-export default function ParentHomeScreen() {
+export default function ParentHomeScreen({ navigation }) {
   const { t } = useTranslation();
   const profile = useProfile();
   const today = useToday();
@@ -28,7 +31,14 @@ export default function ParentHomeScreen() {
   const menuQuery = useMenuDayQuery(today);
   const attendanceQuery = useAttendanceDayQuery(today);
   const noticesQuery = useNoticesQuery();
-  const load = useScreenQueries(useProfileQuery(), menuQuery, attendanceQuery, noticesQuery);
+  const absencesQuery = useAbsencesQuery();
+  const load = useScreenQueries(
+    useProfileQuery(),
+    menuQuery,
+    attendanceQuery,
+    absencesQuery,
+    noticesQuery,
+  );
 
   return (
     <Screen>
@@ -39,7 +49,12 @@ export default function ParentHomeScreen() {
         {child && (
           <>
             <ChildSelector menuDay={menuQuery.data} />
-            <AttendanceStatusPanel child={child} calendar={calendar} query={attendanceQuery} />
+            <AttendanceStatusPanel
+              child={child}
+              calendar={calendar}
+              absences={absencesQuery.data ?? []}
+              query={attendanceQuery}
+            />
           </>
         )}
       </TabHeader>
@@ -49,6 +64,14 @@ export default function ParentHomeScreen() {
           <>
             <TodayMenuCard child={child} calendar={calendar} query={menuQuery} />
             <LatestNoticesCard query={noticesQuery} />
+            {child.diningEnrolled && (
+              <Button
+                variant="secondary"
+                icon={absenceReportSymbol.icon}
+                label={t('absences.report')}
+                onPress={() => navigation.navigate('ReportAbsence', { studentId: child.id })}
+              />
+            )}
           </>
         ) : (
           <NoChildrenState />
