@@ -1,3 +1,5 @@
+from socket import create_server
+
 import pytest
 import redis
 from fastapi.testclient import TestClient
@@ -131,6 +133,19 @@ def read_mailed_code(settings, run_due_tasks):
 
     yield read_mailed_code
     sink.controller.stop()
+
+
+@pytest.fixture
+def unresponsive_port():
+    """A local port that accepts connections and never answers."""
+    with create_server(("127.0.0.1", 0)) as listener:
+        yield listener.getsockname()[1]
+
+
+@pytest.fixture
+def closed_port():
+    with create_server(("127.0.0.1", 0)) as listener:
+        return listener.getsockname()[1]
 
 
 @pytest.fixture

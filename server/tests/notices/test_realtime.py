@@ -2,7 +2,7 @@ import pytest
 import socketio
 
 from mantel_dev.factories import create_student
-from tests.support.requests import send_dining_note, send_school_notice
+from tests.support.requests import send_dining_note, send_school_notice, update_student
 
 
 @pytest.fixture
@@ -53,3 +53,22 @@ def test_unenrolled_school_cannot_connect(connect_socket, parent_client, session
 
     with pytest.raises(socketio.exceptions.ConnectionError):
         connect_socket(parent_client)
+
+
+def test_unlinked_parent_gets_no_further_notes(parent_socket, admin_client, student, parent):
+    admin_client.delete(f"/students/{student.id}/parents/{parent.id}")
+
+    send_dining_note(admin_client, student)
+
+    assert parent_socket.drain_events() == [("access:changed", {})]
+
+
+def test_moved_parent_gets_only_the_new_classroom(
+    parent_socket, admin_client, student, classroom, other_classroom
+):
+    update_student(admin_client, student, classroomId=str(other_classroom.id))
+
+    send_school_notice(admin_client, "classroom", classroom)
+    send_school_notice(admin_client, "classroom", other_classroom)
+
+    assert [item["targetName"] for item in parent_socket.drain_payloads("notice:new")] == ["2B"]

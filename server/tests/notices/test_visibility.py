@@ -106,3 +106,27 @@ def test_staff_see_the_read_count(admin_client, parent_client, session, school, 
 
     notice = admin_client.get(f"/notices/{notice_id}").json()
     assert (notice["readCount"], notice["recipientCount"]) == (1, 2)
+
+
+def test_unread_count_excludes_read_notices(admin_client, parent_client, student):
+    notice_ids = [send_school_notice(admin_client).json()["id"] for _ in range(3)]
+
+    parent_client.post(f"/notices/{notice_ids[0]}/read")
+
+    assert parent_client.get("/notices/unread-count").json() == {"count": 2}
+
+
+def test_admin_sees_who_has_not_read_a_notice(admin_client, student, parent):
+    notice_id = send_school_notice(admin_client).json()["id"]
+
+    response = admin_client.get(f"/notices/{notice_id}/recipients")
+
+    assert response.json()["items"] == [{"id": str(parent.id), "name": "Marta Gil", "readAt": None}]
+
+
+def test_recipient_count_includes_a_parent_of_siblings_once(
+    admin_client, session, student, classroom, parent
+):
+    create_student(session, classroom, [parent])
+
+    assert admin_client.get("/notices/recipient-count?targetType=school").json() == {"count": 1}

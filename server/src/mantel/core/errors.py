@@ -30,8 +30,8 @@ class PermissionDeniedError(DomainError):
 
 
 class NotFoundError(DomainError):
-    def __init__(self, resource_name: str, key: object) -> None:
-        super().__init__("not_found", f"{resource_name} {key} does not exist")
+    def __init__(self, resource_name: str, key: object, code: str = "not_found") -> None:
+        super().__init__(code, f"{resource_name} {key} does not exist")
 
 
 class ConflictError(DomainError):

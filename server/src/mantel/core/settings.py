@@ -28,6 +28,9 @@ class Settings(DatabaseSettings):
     smtp_password: SecretStr | None = None
     smtp_sender: str = "Mantel <mantel@localhost>"
 
+    push_relay_url: Annotated[str, Field(pattern=r"^https?://")] | None = None
+    push_relay_ios_topic: str = "app.mantel.mobile"
+
     @property
     def socket_channel(self) -> str:
         # Redis pub/sub ignores the database index, so the channel name separates deployments.

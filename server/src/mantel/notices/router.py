@@ -3,10 +3,19 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from mantel.auth.dependencies import CurrentParent, CurrentStaff, CurrentUser
+from mantel.auth.dependencies import CurrentAdmin, CurrentParent, CurrentStaff, CurrentUser
 from mantel.core.dependencies import AppServices, CurrentTime, DatabaseSession
-from mantel.notices import sending, service
-from mantel.notices.schemas import NoticeCreate, NoticeFilter, NoticePage, NoticeResponse
+from mantel.notices import retraction, sending, service
+from mantel.notices.schemas import (
+    CountResponse,
+    NoticeCreate,
+    NoticeFilter,
+    NoticeHeader,
+    NoticePage,
+    NoticeResponse,
+    NoticeTarget,
+    RecipientList,
+)
 
 router = APIRouter(prefix="/notices", tags=["notices"])
 
@@ -25,6 +34,18 @@ def send_notice(
     return sending.send_notice(session, services, staff, request)
 
 
+@router.get("/unread-count")
+def count_unread_notices(parent: CurrentParent, session: DatabaseSession) -> CountResponse:
+    return CountResponse(count=service.count_unread_notices(session, parent))
+
+
+@router.get("/recipient-count")
+def count_target_parents(
+    staff: CurrentStaff, session: DatabaseSession, target: Annotated[NoticeTarget, Query()]
+) -> CountResponse:
+    return CountResponse(count=service.count_target_parents(session, staff, target))
+
+
 @router.get("/{notice_id}")
 def get_notice(user: CurrentUser, session: DatabaseSession, notice_id: UUID) -> NoticeResponse:
     return service.get_notice(session, user, notice_id)
@@ -35,3 +56,17 @@ def mark_notice_read(
     parent: CurrentParent, session: DatabaseSession, now: CurrentTime, notice_id: UUID
 ) -> NoticeResponse:
     return service.mark_notice_read(session, parent, notice_id, now)
+
+
+@router.post("/{notice_id}/retract")
+def retract_notice(
+    staff: CurrentStaff, session: DatabaseSession, services: AppServices, notice_id: UUID
+) -> NoticeHeader:
+    return retraction.retract_notice(session, services, staff, notice_id)
+
+
+@router.get("/{notice_id}/recipients")
+def list_recipients(
+    admin: CurrentAdmin, session: DatabaseSession, notice_id: UUID
+) -> RecipientList:
+    return RecipientList(items=service.list_recipients(session, admin, notice_id))

@@ -15,17 +15,21 @@ MAX_SCHOOL_BODY_LENGTH = 2000
 MAX_DINING_BODY_LENGTH = 500
 
 
-class NoticeCreate(Schema):
+class NoticeTarget(Schema):
+    """`targetId` is optional when `targetType` is `school`."""
+
+    target_type: TargetType
+    target_id: UUID | None = None
+
+
+class NoticeCreate(NoticeTarget):
     """A request that repeats an `id` returns the stored notice and sends nothing.
 
     A dining note needs a `category` or a `body`. A school notice needs a `title` and a `body`.
-    `targetId` is optional when `targetType` is `school`.
     """
 
     id: UUID | None = None
     type: NoticeType
-    target_type: TargetType
-    target_id: UUID | None = None
     category: NoticeCategory | None = None
     title: Annotated[SingleLineText, Field(max_length=MAX_TITLE_LENGTH)] = ""
     body: Annotated[MultilineText, Field(max_length=MAX_SCHOOL_BODY_LENGTH)] = ""
@@ -71,3 +75,17 @@ class NoticeResponse(NoticeHeader):
 class NoticePage(Schema):
     items: list[NoticeResponse]
     next_cursor: str | None
+
+
+class CountResponse(Schema):
+    count: int
+
+
+class RecipientResponse(Schema):
+    id: UUID
+    name: str
+    read_at: datetime | None
+
+
+class RecipientList(Schema):
+    items: list[RecipientResponse]

@@ -49,10 +49,11 @@ READ_COUNT = (
 )
 
 
-def select_visible_notices(user: User) -> Select[*tuple[Any, ...]]:
+def select_visible_notices(user: User, *, retracted: bool = False) -> Select[*tuple[Any, ...]]:
     """Select the `NoticeResponse` fields of every notice that `user` may see."""
+    is_retracted = Notice.retracted_at.is_not(None)
     statement = select(*NOTICE_COLUMNS).where(
-        Notice.school_id == user.school_id, Notice.retracted_at.is_(None)
+        Notice.school_id == user.school_id, is_retracted if retracted else ~is_retracted
     )
     match user.role:
         case Role.ADMIN:

@@ -12,7 +12,7 @@ from sqlalchemy.orm import Session
 from mantel.core.services import Services
 from mantel.tasks.models import TaskRow
 
-INITIAL_RETRY_DELAY = timedelta(seconds=60)
+INITIAL_RETRY_DELAY = timedelta(seconds=30)
 
 RowT = TypeVar("RowT", bound=TaskRow)
 
@@ -23,7 +23,7 @@ class TaskDefinition(Generic[RowT]):
 
     model: type[RowT]
     process_row: Callable[[Session, Services, RowT], None]
-    max_attempts: int = 6
+    max_attempts: int = 8
     mark_failed: Callable[[RowT], None] | None = None
 
 
