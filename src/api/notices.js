@@ -26,3 +26,20 @@ export function sendNotice(client, request) {
 export function markNoticeRead(client, noticeId) {
   return client.post(`${getNoticePath(noticeId)}/read`);
 }
+
+export function retractNotice(client, noticeId) {
+  return client.post(`${getNoticePath(noticeId)}/retract`);
+}
+
+/** @returns {Promise<Schemas['RecipientResponse'][]>} */
+export async function listRecipients(client, noticeId) {
+  return (await client.get(`${getNoticePath(noticeId)}/recipients`)).items;
+}
+
+export async function countUnreadNotices(client) {
+  return (await client.get('/notices/unread-count')).count;
+}
+
+export async function countTargetParents(client, params) {
+  return (await client.get('/notices/recipient-count', { params })).count;
+}

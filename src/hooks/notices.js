@@ -3,7 +3,9 @@ import { useEffect } from 'react';
 
 import { useApiMutation } from './useApiMutation';
 import * as noticesApi from '../api/notices';
+import { useProfile } from '../contexts/ProfileContext';
 import { useApiClient } from '../contexts/SessionContext';
+import { sortByName } from '../utils/text';
 
 const LIST_KEY = ['notices', 'list'];
 
@@ -12,7 +14,7 @@ function flattenPages(data) {
 }
 
 /** Its `data` is the notices of every loaded page. `type` is 'all', 'dining' or 'school'. */
-export function useNoticesQuery(type = 'all', select = flattenPages) {
+export function useNoticesQuery(type = 'all') {
   const client = useApiClient();
   const queryClient = useQueryClient();
   return useInfiniteQuery({
@@ -28,7 +30,7 @@ export function useNoticesQuery(type = 'all', select = flattenPages) {
       );
       return items.length > 0 ? { pages: [{ items }], pageParams: [null] } : undefined;
     },
-    select,
+    select: flattenPages,
     meta: { offlineDays: 365 },
   });
 }
@@ -67,4 +69,49 @@ export function useReadReceipt(noticeId, isUnread) {
 
 export function useSendNotice() {
   return useApiMutation(noticesApi.sendNotice, ['notices']);
+}
+
+export function removeCachedNotice(queryClient, noticeId) {
+  const removeFromPage = (page) => ({
+    ...page,
+    items: page.items.filter(({ id }) => id !== noticeId),
+  });
+  queryClient.setQueriesData(
+    { queryKey: LIST_KEY },
+    (data) => data && { ...data, pages: data.pages.map(removeFromPage) },
+  );
+}
+
+export function useRetractNotice() {
+  return useApiMutation(noticesApi.retractNotice, ['notices']);
+}
+
+export function useRecipientsQuery(noticeId) {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: ['notices', 'recipients', noticeId],
+    queryFn: async () => sortByName(await noticesApi.listRecipients(client, noticeId)),
+  });
+}
+
+export function useUnreadCount() {
+  const client = useApiClient();
+  const { role } = useProfile();
+  const { data = 0 } = useQuery({
+    queryKey: ['notices', 'unreadCount'],
+    queryFn: () => noticesApi.countUnreadNotices(client),
+    enabled: role === 'parent',
+    meta: { offlineDays: 365 },
+  });
+  return data;
+}
+
+/** Returns how many parents `target` has, or undefined while it is incomplete or loading. */
+export function useRecipientCount(target) {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: ['recipientCount', target],
+    queryFn: () => noticesApi.countTargetParents(client, target),
+    enabled: target.targetType === 'school' || target.targetId !== null,
+  }).data;
 }

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useIsOnline } from './deviceState';
+import { removeCachedNotice } from './notices';
 import { openSocket } from '../api/socket';
 import { useServices } from '../contexts/ServicesContext';
 import { useSession } from '../contexts/SessionContext';
@@ -25,6 +26,11 @@ export function useRealtimeUpdates() {
     return openSocket(apiUrl, token, {
       connect: refetchNotices,
       'notice:new': refetchNotices,
+      'notice:retracted': async ({ id }) => {
+        await queryClient.cancelQueries({ queryKey: ['notices'] });
+        removeCachedNotice(queryClient, id);
+        await refetchNotices();
+      },
       'access:changed': () => queryClient.invalidateQueries(),
     });
   }, [apiUrl, token, queryClient, isOnline]);

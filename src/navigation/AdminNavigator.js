@@ -17,7 +17,9 @@ import StudentEditorScreen from '../screens/admin/students/StudentEditorScreen';
 import StudentsScreen from '../screens/admin/students/StudentsScreen';
 import TodayScreen from '../screens/admin/today/TodayScreen';
 import AdminHomeScreen from '../screens/home/AdminHomeScreen';
+import ComposeSchoolNoticeScreen from '../screens/notices/ComposeSchoolNoticeScreen';
 import SentNoticesScreen from '../screens/notices/SentNoticesScreen';
+import UnreadRecipientsScreen from '../screens/notices/UnreadRecipientsScreen';
 import ProfileScreen from '../screens/profile/ProfileScreen';
 
 const ROUTES = {
@@ -30,6 +32,8 @@ const ROUTES = {
   screens: {
     ...STAFF_SCREENS,
     Today: TodayScreen,
+    ComposeSchoolNotice: ComposeSchoolNoticeScreen,
+    UnreadRecipients: UnreadRecipientsScreen,
     MenuEditor: MenuEditorScreen,
     CopyWeek: CopyWeekScreen,
     Students: StudentsScreen,

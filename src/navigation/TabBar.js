@@ -3,9 +3,11 @@ import { StyleSheet } from 'react-native';
 import TabBarItem from './TabBarItem';
 import Row from '../components/Row';
 import { useColors } from '../contexts/PreferencesContext';
+import { useUnreadCount } from '../hooks/notices';
 
 export default function TabBar({ state, navigation, insets }) {
   const colors = useColors();
+  const unreadCount = useUnreadCount();
   return (
     <Row
       role="tablist"
@@ -19,6 +21,7 @@ export default function TabBar({ state, navigation, insets }) {
         <TabBarItem
           key={key}
           routeName={name}
+          unreadCount={name === 'Notices' ? unreadCount : 0}
           isSelected={index === state.index}
           onPress={() => navigation.navigate(name)}
         />

@@ -5,7 +5,9 @@ import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
 import { useColors } from '../contexts/PreferencesContext';
-import { radii, sizes } from '../theme/metrics';
+import { radii, sizes, spacing } from '../theme/metrics';
+
+const MAX_SHOWN_COUNT = 99;
 
 const ICONS_BY_ROUTE_NAME = {
   Home: 'home-variant',
@@ -14,7 +16,7 @@ const ICONS_BY_ROUTE_NAME = {
   Profile: 'account-circle',
 };
 
-export default function TabBarItem({ routeName, isSelected, onPress }) {
+export default function TabBarItem({ routeName, unreadCount, isSelected, onPress }) {
   const { t } = useTranslation();
   const colors = useColors();
   const label = t(`tabs.${routeName}`);
@@ -23,7 +25,7 @@ export default function TabBarItem({ routeName, isSelected, onPress }) {
   return (
     <Touchable
       role="tab"
-      aria-label={label}
+      aria-label={unreadCount > 0 ? t('notices.unreadTab', { count: unreadCount }) : label}
       aria-selected={isSelected}
       style={styles.item}
       onPress={onPress}
@@ -35,6 +37,13 @@ export default function TabBarItem({ routeName, isSelected, onPress }) {
         ]}
       >
         <Icon name={isSelected ? icon : `${icon}-outline`} size="lg" color={color} />
+        {unreadCount > 0 && (
+          <View style={[styles.count, { backgroundColor: colors.danger }]}>
+            <AppText variant="caption" weight="bold" color="onPrimary" centered isInFixedArea>
+              {unreadCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : unreadCount}
+            </AppText>
+          </View>
+        )}
       </View>
       <AppText
         variant="caption"
@@ -50,6 +59,14 @@ export default function TabBarItem({ routeName, isSelected, onPress }) {
 
 const styles = StyleSheet.create({
   item: { flex: 1, alignItems: 'center', minHeight: sizes.tabBar },
+  count: {
+    position: 'absolute',
+    top: 0,
+    right: spacing.sm,
+    minWidth: spacing.lg,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+  },
   indicator: {
     ...sizes.tabIndicator,
     alignItems: 'center',

@@ -23,6 +23,8 @@ const PATHS_BY_ROUTE_NAME = {
   ChildAttendance: 'children/:studentId/attendance',
   ReportAbsence: 'children/:studentId/absence',
   Today: 'today',
+  ComposeSchoolNotice: 'compose/school-notice',
+  UnreadRecipients: 'notices/:noticeId/unread',
   MenuEditor: 'menus/:date/edit',
   CopyWeek: 'menus/:date/copy-week',
   Students: 'students',

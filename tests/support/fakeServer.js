@@ -41,6 +41,7 @@ export function createFakeServer(profile, routes) {
     'GET /students': { items: [HUGO, LUCIA] },
     'GET /overview': { studentCount: 2, dinerCount: 2, classroomCount: 1, staffCount: 2 },
     'GET /absences': { items: [] },
+    'GET /notices/unread-count': { count: 0 },
     'GET /menus': { items: [] },
     'GET /notices': { items: [], nextCursor: null },
     'GET /attendance': ({ params }) => ({

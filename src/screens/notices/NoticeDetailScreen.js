@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import NoticeCard from './NoticeCard';
+import ReadStatusCard from './ReadStatusCard';
+import RetractBar from './RetractBar';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
@@ -13,7 +15,8 @@ import { useScreenQueries } from '../../hooks/useScreenQueries';
 export default function NoticeDetailScreen({ navigation, route }) {
   const { noticeId } = route.params;
   const { t } = useTranslation();
-  const isParent = useProfile().role === 'parent';
+  const profile = useProfile();
+  const isParent = profile.role === 'parent';
   const query = useNoticeQuery(noticeId);
   const load = useScreenQueries(query);
   const isUnavailable = query.error?.status === 404;
@@ -38,8 +41,10 @@ export default function NoticeDetailScreen({ navigation, route }) {
       ) : (
         <ScrollContent load={load}>
           <NoticeCard notice={notice} />
+          {!isParent && <ReadStatusCard notice={notice} />}
         </ScrollContent>
       )}
+      {notice?.senderId === profile.id && <RetractBar notice={notice} />}
     </Screen>
   );
 }
