@@ -16,6 +16,8 @@ from mantel.core.error_handlers import register_error_handlers
 from mantel.core.health import router as health_router
 from mantel.core.schemas import ErrorResponse
 from mantel.core.services import Services
+from mantel.exports.router import router as exports_router
+from mantel.imports.router import router as imports_router
 from mantel.menus.router import router as menus_router
 from mantel.notices.router import router as notices_router
 from mantel.overview.router import router as overview_router
@@ -40,6 +42,8 @@ ROUTERS = [
     notices_router,
     staff_router,
     overview_router,
+    exports_router,
+    imports_router,
 ]
 
 

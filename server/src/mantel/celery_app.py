@@ -5,6 +5,7 @@ from celery import Celery
 
 from mantel.auth.tasks import MAIL_RESET_CODE_TASK, delete_expired_auth_rows
 from mantel.core.services import Services
+from mantel.exports.tasks import BUILD_EXPORT_TASK
 from mantel.notices.tasks import PUSH_NOTICE_TASK
 from mantel.staff.tasks import MAIL_INVITATION_TASK
 from mantel.tasks.models import get_task_name
@@ -17,6 +18,7 @@ TASKS: list[TaskDefinition[Any]] = [
     PUSH_NOTICE_TASK,
     MAIL_INVITATION_TASK,
     MAIL_RESET_CODE_TASK,
+    BUILD_EXPORT_TASK,
 ]
 
 

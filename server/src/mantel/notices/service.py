@@ -3,12 +3,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select, tuple_, update
+from sqlalchemy import func, select, update
 from sqlalchemy.orm import Session
 
 from mantel.auth.models import User
 from mantel.core.errors import NotFoundError
-from mantel.core.pagination import decode_cursor, encode_cursor
+from mantel.core.pagination import select_page, split_page
 from mantel.notices.models import Notice, NoticeRecipient
 from mantel.notices.schemas import (
     NoticeFilter,
@@ -22,19 +22,11 @@ from mantel.notices.visibility import select_visible_notices
 
 
 def list_notices(session: Session, user: User, filters: NoticeFilter) -> NoticePage:
-    statement = select_visible_notices(user).order_by(Notice.sent_at.desc(), Notice.id.desc())
+    statement = select_page(select_visible_notices(user), (Notice.sent_at, Notice.id), filters)
     if filters.type is not None:
         statement = statement.where(Notice.type == filters.type)
-    if filters.cursor is not None:
-        statement = statement.where(
-            tuple_(Notice.sent_at, Notice.id) < decode_cursor(filters.cursor)
-        )
-
-    # One extra row tells whether another page exists.
-    rows = session.execute(statement.limit(filters.limit + 1)).mappings().all()
-    items = [NoticeResponse(**row) for row in rows[: filters.limit]]
-    has_next_page = len(rows) > filters.limit
-    next_cursor = encode_cursor(items[-1].sent_at, items[-1].id) if has_next_page else None
+    notices = [NoticeResponse(**row) for row in session.execute(statement).mappings()]
+    items, next_cursor = split_page(notices, filters, lambda notice: (notice.sent_at, notice.id))
     return NoticePage(items=items, next_cursor=next_cursor)
 
 

@@ -14,3 +14,4 @@ class OverviewResponse(Schema):
     published_day_count: int
     draft_day_count: int
     last_notice_sent_at: datetime | None
+    last_exported_month: str | None

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 from mantel.auth.models import Role, User
 from mantel.classrooms.models import Classroom
 from mantel.core.dates import get_month_range
+from mantel.exports.models import ExportRun, ExportStatus
 from mantel.menus.models import MenuDay, MenuStatus
 from mantel.notices.models import Notice, NoticeType
 from mantel.overview.schemas import OverviewResponse
@@ -29,6 +30,9 @@ def get_overview(session: Session, school: School, now: datetime) -> OverviewRes
         Notice.type == NoticeType.SCHOOL,
         Notice.retracted_at.is_(None),
     )
+    last_exported_month = select(func.max(ExportRun.month)).where(
+        ExportRun.school_id == school.id, ExportRun.status == ExportStatus.COMPLETED
+    )
     statement = select(
         select_count(is_student).label("student_count"),
         select_count(is_student, Student.dining_enrolled).label("diner_count"),
@@ -42,5 +46,6 @@ def get_overview(session: Session, school: School, now: datetime) -> OverviewRes
         ),
         select_count(is_current_menu, MenuDay.status == MenuStatus.DRAFT).label("draft_day_count"),
         last_notice_time.label("last_notice_sent_at"),
+        last_exported_month.label("last_exported_month"),
     )
     return OverviewResponse.model_validate(session.execute(statement).one())

@@ -154,6 +154,51 @@ def upgrade() -> None:
         op.f("ix_classroom_monitors_user_id"), "classroom_monitors", ["user_id"], unique=False
     )
     op.create_table(
+        "export_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("school_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Text(), nullable=False),
+        sa.Column("classroom_id", sa.Uuid(), nullable=True),
+        sa.Column("classroom_name", sa.Text(), nullable=True),
+        sa.Column(
+            "status", sa.Enum("pending", "completed", "failed", name="exportstatus"), nullable=False
+        ),
+        sa.Column("row_count", sa.Integer(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("task_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("task_attempt_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["classroom_id"], ["classrooms.id"], name=op.f("fk_export_runs_classroom_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"],
+            ["users.id"],
+            name=op.f("fk_export_runs_created_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["school_id"], ["schools.id"], name=op.f("fk_export_runs_school_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_export_runs")),
+    )
+    op.create_index(op.f("ix_export_runs_created_by"), "export_runs", ["created_by"], unique=False)
+    op.create_index(
+        op.f("ix_export_runs_school_id_created_at_id"),
+        "export_runs",
+        ["school_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_export_runs_task_due_at"),
+        "export_runs",
+        ["task_due_at"],
+        unique=False,
+        postgresql_where=sa.text("task_due_at IS NOT NULL"),
+    )
+    op.create_table(
         "notices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("school_id", sa.Uuid(), nullable=False),

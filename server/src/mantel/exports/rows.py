@@ -1,0 +1,26 @@
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import Select, select
+
+from mantel.attendance.models import Attendance, AttendanceState
+from mantel.classrooms.models import Classroom
+from mantel.core.dates import get_month_range
+from mantel.students.models import Student
+
+
+def select_export_rows(
+    school_id: UUID, month: str, classroom_id: UUID | None
+) -> Select[str | None, str, str, date, AttendanceState]:
+    """Select by each record's own classroom, whatever has happened to its student since."""
+    statement = (
+        select(Student.regional_id, Student.name, Classroom.name, Attendance.date, Attendance.state)
+        .join_from(Attendance, Student)
+        .join(Classroom, Classroom.id == Attendance.classroom_id)
+        .where(
+            Attendance.school_id == school_id,
+            Student.school_id == school_id,
+            Attendance.date.between(*get_month_range(month)),
+        )
+    )
+    return statement.where(Attendance.classroom_id == classroom_id) if classroom_id else statement
