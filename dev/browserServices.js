@@ -1,4 +1,5 @@
 import { getApiUrl } from './apiUrl';
+import { filePickerStandIn } from './standIns/filePicker';
 import { networkStandIn } from './standIns/network';
 import { printerStandIn } from './standIns/printer';
 import { createPushStandIn } from './standIns/push';
@@ -14,6 +15,7 @@ export function createServices() {
     secureStore: secureStoreStandIn,
     sharing: sharingStandIn,
     printer: printerStandIn,
+    filePicker: filePickerStandIn,
     push: createPushStandIn(options.push),
   };
 }

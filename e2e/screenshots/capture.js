@@ -1,3 +1,4 @@
+import { ADMIN_SCENES } from './adminScenes';
 import { ANONYMOUS_SCENES, MONITOR_SCENES, PARENT_SCENES } from './scenes';
 import logins from '../../dev/demoLogins.json';
 import { createTranslator } from '../../src/locales';
@@ -8,6 +9,7 @@ const SCENES_BY_ROLE = {
   anonymous: ANONYMOUS_SCENES,
   parent: PARENT_SCENES,
   monitor: MONITOR_SCENES,
+  admin: ADMIN_SCENES,
 };
 
 // Covers font loading and fade-in animations, which expose no state to wait for.

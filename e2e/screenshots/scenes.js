@@ -24,6 +24,9 @@ export const ANONYMOUS_SCENES = {
     const phone = await openApp('/register');
     await phone.tapButton(t('auth.createAccount'));
   },
+  invitation: ({ openApp }) => openApp('/invitation'),
+  'forgot-password': ({ openApp }) => openApp('/forgot-password'),
+  'reset-password': ({ openApp }) => openApp('/reset-password/marta@example.com/'),
   'not-enrolled': ({ openApp }) => openApp('/not-enrolled'),
 };
 
@@ -60,6 +63,21 @@ export const PARENT_SCENES = {
     await phone.getText('Ya está el menú del mes').click();
   },
   profile: ({ openApp }) => openApp('/profile'),
+  menus: ({ openApp }) => openApp('/menus'),
+  'link-child': ({ openApp }) => openApp('/profile/link-child'),
+  'change-password': ({ openApp }) => openApp('/profile/password'),
+  async attendance({ openApp }) {
+    const phone = await openApp();
+    await phone.getText('2º A').click();
+  },
+  async 'report-absence'({ openApp, school, t }) {
+    const phone = await openApp('/', {
+      user: await school.createParent([await school.createStudent(LONG_NAME)]),
+    });
+    await phone.tapButton(t('absences.report'));
+    await phone.tapButton(t('absences.send'));
+    await phone.tapButton(t('absences.report'));
+  },
   async loading({ openApp }) {
     const phone = await openApp();
     await phone.page.route(`${API_URL}/menus*`, () => {});

@@ -80,6 +80,28 @@ export class Phone {
     }
   }
 
+  /** Taps a button that opens the file picker, and picks a file with `content`. */
+  async pickFile(buttonName, content) {
+    const [picker] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.tapButton(buttonName),
+    ]);
+    await picker.setFiles({
+      name: 'colegio.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(content),
+    });
+  }
+
+  /** Taps a button that shares a file, and returns the file's path. */
+  async shareFile(buttonName) {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download'),
+      this.tapButton(buttonName),
+    ]);
+    return download.path();
+  }
+
   async setOffline(isOffline) {
     // An installed app starts without a network, so its own files stay reachable.
     await this.page.route(`${APP_URL}/**`, async (route) =>

@@ -1,6 +1,7 @@
 import { create } from 'axios';
 
 const REQUEST_TIMEOUT_MS = 15000;
+export const TRANSFER_TIMEOUT_MS = 120000;
 
 export class ApiError extends Error {
   /** `response` is undefined after a timeout or a connection failure. */

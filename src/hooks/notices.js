@@ -5,13 +5,10 @@ import { useApiMutation } from './useApiMutation';
 import * as noticesApi from '../api/notices';
 import { useProfile } from '../contexts/ProfileContext';
 import { useApiClient } from '../contexts/SessionContext';
+import { flattenPages } from '../utils/collections';
 import { sortByName } from '../utils/text';
 
 const LIST_KEY = ['notices', 'list'];
-
-function flattenPages(data) {
-  return data?.pages.flatMap((page) => page.items) ?? [];
-}
 
 /** Its `data` is the notices of every loaded page. `type` is 'all', 'dining' or 'school'. */
 export function useNoticesQuery(type = 'all') {

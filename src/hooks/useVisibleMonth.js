@@ -1,11 +1,13 @@
-import { useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
 
 import { useToday } from '../contexts/ProfileContext';
-import { getMonth } from '../utils/dates';
+import { getMonth, isValidDate } from '../utils/dates';
 
-/** Like `useState` for a month, which follows the current one until the user changes it. */
+/** Like `useState` for the route's `month` param, which defaults to the current month. */
 export function useVisibleMonth() {
+  const navigation = useNavigation();
   const today = useToday();
-  const [chosenMonth, setMonth] = useState(null);
-  return [chosenMonth ?? getMonth(today), setMonth];
+  const month = useRoute().params?.month;
+  const setMonth = (newMonth) => navigation.setParams({ month: newMonth });
+  return [isValidDate(`${month}-01`) ? month : getMonth(today), setMonth];
 }

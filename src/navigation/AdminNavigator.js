@@ -7,6 +7,8 @@ import ClosureEditorScreen from '../screens/admin/calendar/ClosureEditorScreen';
 import SchoolCalendarScreen from '../screens/admin/calendar/SchoolCalendarScreen';
 import ClassroomEditorScreen from '../screens/admin/classrooms/ClassroomEditorScreen';
 import ClassroomsScreen from '../screens/admin/classrooms/ClassroomsScreen';
+import ExportScreen from '../screens/admin/exports/ExportScreen';
+import ImportScreen from '../screens/admin/imports/ImportScreen';
 import AdminMenusScreen from '../screens/admin/menus/AdminMenusScreen';
 import CopyWeekScreen from '../screens/admin/menus/CopyWeekScreen';
 import MenuEditorScreen from '../screens/admin/menus/MenuEditorScreen';
@@ -34,6 +36,9 @@ const ROUTES = {
     Today: TodayScreen,
     ComposeSchoolNotice: ComposeSchoolNoticeScreen,
     UnreadRecipients: UnreadRecipientsScreen,
+    Export: ExportScreen,
+    ImportStudents: ImportScreen,
+    ImportMenus: ImportScreen,
     MenuEditor: MenuEditorScreen,
     CopyWeek: CopyWeekScreen,
     Students: StudentsScreen,

@@ -10,3 +10,8 @@ export function getChangedValues(values, initialValues) {
     ),
   );
 }
+
+/** Returns the items of every page of an infinite query's `data`. */
+export function flattenPages(data) {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}

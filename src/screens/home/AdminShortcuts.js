@@ -13,7 +13,7 @@ import { joinDetails } from '../../utils/text';
 export default function AdminShortcuts({ overview }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatNumber, formatRecentInstant } = useFormatters();
+  const { formatMonth, formatNumber, formatRecentInstant } = useFormatters();
 
   const shortcuts = [
     {
@@ -57,6 +57,14 @@ export default function AdminShortcuts({ overview }) {
       summary: overview.lastNoticeSentAt
         ? t('home.lastSent', { time: formatRecentInstant(overview.lastNoticeSentAt) })
         : t('notices.empty'),
+    },
+    {
+      routeName: 'Export',
+      icon: 'tray-arrow-up',
+      title: t('exports.export'),
+      summary: overview.lastExportedMonth
+        ? t('exports.latest', { month: formatMonth(overview.lastExportedMonth) })
+        : t('exports.subtitle'),
     },
   ];
 

@@ -65,6 +65,13 @@ export default function AdminMenusScreen({ navigation }) {
             label={t('menuAdmin.copyWeek')}
             onPress={() => navigation.navigate('CopyWeek', { date: `${month}-01` })}
           />
+          <Button
+            grow
+            variant="secondary"
+            icon="file-import-outline"
+            label={t('imports.import')}
+            onPress={() => navigation.navigate('ImportMenus')}
+          />
         </Row>
         {unfinishedDays.length > 0 && <SectionTitle>{t('menuAdmin.unfinished')}</SectionTitle>}
         {unfinishedDays.map(({ date, menuDay, status }) => (

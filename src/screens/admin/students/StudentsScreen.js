@@ -118,6 +118,12 @@ export default function StudentsScreen({ navigation }) {
         <ActionBar>
           <Button
             grow
+            variant="secondary"
+            label={t('imports.import')}
+            onPress={() => navigation.navigate('ImportStudents')}
+          />
+          <Button
+            grow
             icon="plus"
             label={t('students.add')}
             onPress={() => navigation.navigate('StudentEditor')}
