@@ -28,15 +28,18 @@ def connect_to_server(database_url: str) -> Iterator[Connection]:
         yield connection
 
 
-def prepare_database(settings: Settings, *, drop_existing: bool = False) -> None:
-    """Create the database if it is missing and migrate it."""
-    database_name = str(make_url(settings.database_url).database)
+def drop_database(settings: Settings) -> None:
     with connect_to_server(settings.database_url) as connection:
-        quoted_name = connection.dialect.identifier_preparer.quote(database_name)
-        if drop_existing:
-            connection.execute(text(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)"))
+        quoted_name = connection.dialect.identifier_preparer.quote(settings.database_name)
+        connection.execute(text(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)"))
+
+
+def prepare_database(settings: Settings) -> None:
+    """Create the database if it is missing and migrate it."""
+    with connect_to_server(settings.database_url) as connection:
+        quoted_name = connection.dialect.identifier_preparer.quote(settings.database_name)
         exists_query = text("SELECT 1 FROM pg_database WHERE datname = :name")
-        if not connection.scalar(exists_query, {"name": database_name}):
+        if not connection.scalar(exists_query, {"name": settings.database_name}):
             connection.execute(
                 text(f"CREATE DATABASE {quoted_name} ENCODING 'UTF8' TEMPLATE template0")
             )

@@ -27,7 +27,7 @@ class DevSettings(Settings):
 
     def get_output_path(self, file_name: str) -> Path:
         """Return a path that is private to this database's processes."""
-        directory = OUTPUT_DIRECTORY / str(make_url(self.database_url).database)
+        directory = OUTPUT_DIRECTORY / self.database_name
         directory.mkdir(parents=True, exist_ok=True)
         return directory / file_name
 

@@ -16,7 +16,7 @@ from mantel.core.services import build_services
 from mantel.tasks.runner import list_due_row_ids, run_task
 from mantel_dev.factories import create_classroom, create_school, create_student, create_user
 from mantel_dev.fake_push_gateway import FakePushGateway
-from mantel_dev.infrastructure import check_redis, prepare_database
+from mantel_dev.infrastructure import check_redis, drop_database, prepare_database
 from mantel_dev.mail_sink import MailSink
 from mantel_dev.settings import build_isolated_settings
 from tests.support.clock import FakeClock
@@ -37,7 +37,8 @@ password_context.update(bcrypt_sha256__rounds=4)
 def settings():
     settings = build_isolated_settings("mantel_test", redis_index=1, smtp_port=8225)
     check_redis(settings)
-    prepare_database(settings, drop_existing=True)
+    drop_database(settings)
+    prepare_database(settings)
     yield settings
     with redis.Redis.from_url(settings.redis_url) as client:
         client.delete("celery")

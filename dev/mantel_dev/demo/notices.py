@@ -26,7 +26,7 @@ def create_demo_notices(session: Session, now: datetime) -> None:
         NoticeType.DINING: get_demo_user(session, "monitor"),
         NoticeType.SCHOOL: get_demo_user(session, "admin"),
     }
-    pablo, lucia = list_students(session, parent)
+    lucia, pablo = list_students(session, parent)
     requests_by_age = {
         timedelta(days=11): NoticeCreate(
             type=NoticeType.SCHOOL,

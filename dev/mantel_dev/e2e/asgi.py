@@ -4,10 +4,11 @@ from mantel.app import create_app
 from mantel_dev.demo.seed import seed_demo_data
 from mantel_dev.e2e.fixtures import router
 from mantel_dev.e2e.services import mail_sink, push_gateway, services, settings
-from mantel_dev.infrastructure import check_redis, prepare_database
+from mantel_dev.infrastructure import check_redis, drop_database, prepare_database
 
 check_redis(settings)
-prepare_database(settings, drop_existing=True)
+drop_database(settings)
+prepare_database(settings)
 push_gateway.sends.clear_entries()
 mail_sink.mails.clear_entries()
 mail_sink.controller.start()

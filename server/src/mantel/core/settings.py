@@ -13,6 +13,10 @@ class DatabaseSettings(BaseSettings):
     database_url: Annotated[str, Field(pattern=r"^postgres(ql)?(\+psycopg)?://")]
     database_pool_size: Annotated[int, Field(ge=1, le=30)] = 10
 
+    @property
+    def database_name(self) -> str:
+        return make_url(self.database_url).database or ""
+
 
 class Settings(DatabaseSettings):
     """The environment variables of the API and the worker."""
@@ -34,7 +38,7 @@ class Settings(DatabaseSettings):
     @property
     def socket_channel(self) -> str:
         # Redis pub/sub ignores the database index, so the channel name separates deployments.
-        return f"mantel-socketio-{make_url(self.database_url).database}"
+        return f"mantel-socketio-{self.database_name}"
 
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
