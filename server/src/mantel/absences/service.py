@@ -29,7 +29,7 @@ def list_absences(session: Session, user: User, dates: DateRange) -> list[Absenc
         )
         .order_by(AbsenceReport.date)
     )
-    return [AbsenceResponse.model_validate(row) for row in rows]
+    return AbsenceResponse.validate_rows(rows)
 
 
 def report_absence(

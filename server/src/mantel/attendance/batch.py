@@ -26,6 +26,13 @@ from mantel.students.visibility import select_active_students
 
 RecordKey = tuple[UUID, date]
 
+INSERT_RECORDS = insert(Attendance)
+UPSERT_LATER_RECORDS = INSERT_RECORDS.on_conflict_do_update(
+    index_elements=[Attendance.student_id, Attendance.date],
+    set_={name: INSERT_RECORDS.excluded[name] for name in ("state", "recorded_by", "updated_at")},
+    where=INSERT_RECORDS.excluded.updated_at > Attendance.updated_at,
+).returning(Attendance.student_id, Attendance.date)
+
 
 class StoredValue(NamedTuple):
     state: AttendanceState
@@ -117,16 +124,6 @@ def upsert_records(
     """Store each record that is later than the stored one, and return the keys written."""
     if not records_by_key:
         return set()
-    statement = insert(Attendance)
-    upsert = statement.on_conflict_do_update(
-        index_elements=[Attendance.student_id, Attendance.date],
-        set_={
-            "state": statement.excluded.state,
-            "recorded_by": statement.excluded.recorded_by,
-            "updated_at": statement.excluded.updated_at,
-        },
-        where=statement.excluded.updated_at > Attendance.updated_at,
-    ).returning(Attendance.student_id, Attendance.date)
     # Concurrent batches lock rows in key order, so they cannot deadlock.
     rows = [
         {
@@ -140,7 +137,10 @@ def upsert_records(
         }
         for _, record in sorted(records_by_key.items())
     ]
-    return {(row.student_id, row.date) for row in session.execute(upsert, rows)}
+    return {
+        (row.student_id, row.date)
+        for row in session.connection().execute(UPSERT_LATER_RECORDS, rows)
+    }
 
 
 def load_stored_values(session: Session, keys: set[RecordKey]) -> dict[RecordKey, StoredValue]:

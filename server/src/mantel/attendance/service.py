@@ -14,20 +14,21 @@ from mantel.core.errors import InvalidFieldError
 from mantel.students.models import Student
 from mantel.students.visibility import get_visible_student, select_visible_students
 
+SELECT_ATTENDANCE = select(
+    Attendance.student_id,
+    Student.name.label("student_name"),
+    Attendance.classroom_id,
+    Attendance.date,
+    Attendance.state,
+    Attendance.recorded_by,
+    Attendance.updated_at,
+).join(Student)
+
 
 def select_visible_attendance(user: User) -> Select[*tuple[Any, ...]]:
-    statement = (
-        select(
-            Attendance.student_id,
-            Student.name.label("student_name"),
-            Attendance.classroom_id,
-            Attendance.date,
-            Attendance.state,
-            Attendance.recorded_by,
-            Attendance.updated_at,
-        )
-        .join(Student)
-        .where(Attendance.school_id == user.school_id)
+    # The second condition keeps PostgreSQL from scanning the students of every school.
+    statement = SELECT_ATTENDANCE.where(
+        Attendance.school_id == user.school_id, Student.school_id == user.school_id
     )
     match user.role:
         case Role.ADMIN:
@@ -61,7 +62,7 @@ def list_attendance(
     if filters.student_id is not None:
         student = get_visible_student(session, user, filters.student_id)
         statement = statement.where(Attendance.student_id == student.id)
-    return [AttendanceResponse(**row) for row in session.execute(statement).mappings()]
+    return AttendanceResponse.validate_rows(session.execute(statement))
 
 
 def validate_filters(filters: AttendanceFilter) -> None:

@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import Select, select
+from sqlalchemy import BindParameter, Select, bindparam, select
 from sqlalchemy.orm import Session, contains_eager
 
 from mantel.auth.models import AuthSession, User
@@ -31,7 +31,7 @@ def issue_token(session: Session, services: Services, user: User) -> str:
     return jwt.encode(claims, load_signing_key(services.settings), JWT_ALGORITHM)
 
 
-def select_active_sessions(now: datetime) -> Select[AuthSession]:
+def select_active_sessions(now: datetime | BindParameter[datetime]) -> Select[AuthSession]:
     """Select the unexpired sessions of active users, joined to `User` and `School`."""
     return (
         select(AuthSession)
@@ -39,6 +39,14 @@ def select_active_sessions(now: datetime) -> Select[AuthSession]:
         .join(User.school)
         .where(AuthSession.expires_at > now, User.active)
     )
+
+
+# Every request runs this statement, and building it costs more than executing it.
+SELECT_AUTH_SESSION = (
+    select_active_sessions(bindparam("now"))
+    .where(AuthSession.id == bindparam("id"))
+    .options(contains_eager(AuthSession.user).contains_eager(User.school))
+)
 
 
 def load_auth_session(session: Session, services: Services, token: str) -> AuthSession:
@@ -49,11 +57,8 @@ def load_auth_session(session: Session, services: Services, token: str) -> AuthS
     except jwt.InvalidTokenError:
         raise AuthenticationError("invalid_token", "Bearer token is missing or invalid") from None
 
-    auth_session = session.scalar(
-        select_active_sessions(services.clock())
-        .where(AuthSession.id == UUID(claims["sid"]))
-        .options(contains_eager(AuthSession.user).contains_eager(User.school))
-    )
+    parameters = {"id": UUID(claims["sid"]), "now": services.clock()}
+    auth_session = session.scalar(SELECT_AUTH_SESSION, parameters)
     if auth_session is None:
         raise AuthenticationError("invalid_token", "The token's session is expired or revoked")
     return auth_session

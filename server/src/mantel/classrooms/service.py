@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import Session, selectinload
 
 from mantel.auth.models import Role, User
@@ -24,13 +24,19 @@ def select_visible_classrooms(staff: User) -> Select[Classroom]:
     return statement.where(Classroom.id.in_(select_assigned_classroom_ids(staff)))
 
 
+SELECT_CLASSROOM_WITH_ASSIGNMENT = select(
+    Classroom, Classroom.monitor_links.any(ClassroomMonitor.user_id == bindparam("user_id"))
+).where(
+    Classroom.id == bindparam("id"),
+    Classroom.school_id == bindparam("school_id"),
+    ~Classroom.archived,
+)
+
+
 def get_classroom(session: Session, user: User, classroom_id: UUID) -> Classroom:
     """Return a classroom of the user's school. Only admins and its monitors may access it."""
-    row = session.execute(
-        select(Classroom, Classroom.id.in_(select_assigned_classroom_ids(user))).where(
-            Classroom.id == classroom_id, Classroom.school_id == user.school_id, ~Classroom.archived
-        )
-    ).first()
+    parameters = {"id": classroom_id, "school_id": user.school_id, "user_id": user.id}
+    row = session.execute(SELECT_CLASSROOM_WITH_ASSIGNMENT, parameters).first()
     if row is None:
         raise NotFoundError("Classroom", classroom_id)
     classroom, is_assigned = row

@@ -4,6 +4,7 @@ from typing import cast
 
 import anyio
 import psycopg
+from pydantic_core import from_json
 from sqlalchemy import URL, create_engine, make_url
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session, sessionmaker
@@ -12,6 +13,7 @@ from mantel.core.errors import DomainError
 from mantel.core.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 2
+UNACKNOWLEDGED_DATA_TIMEOUT_MS = 5000
 
 
 def build_engine_url(database_url: str) -> URL:
@@ -31,9 +33,14 @@ class Database:
             pool_size=settings.database_pool_size,
             max_overflow=0,
             pool_pre_ping=True,
+            json_deserializer=from_json,
             # Parameters hold codes and notice text, which must stay out of logged exceptions.
             hide_parameters=True,
-            connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+            connect_args={
+                "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+                "tcp_user_timeout": UNACKNOWLEDGED_DATA_TIMEOUT_MS,
+                "options": "-c timezone=UTC",
+            },
         )
         self.create_session = sessionmaker(self.engine, expire_on_commit=False)
         self._semaphore = anyio.Semaphore(settings.database_pool_size)
@@ -47,11 +54,20 @@ class Database:
         """
         async with self._semaphore:
             session = self.create_session()
+            is_successful = False
             try:
                 yield session
+                is_successful = True
             finally:
                 with anyio.CancelScope(shield=True):
-                    await anyio.to_thread.run_sync(session.close)
+                    await anyio.to_thread.run_sync(close_session, session, is_successful)
+
+
+def close_session(session: Session, is_successful: bool) -> None:
+    with session:
+        # A read ends in COMMIT too, because psycopg drops its prepared statements on ROLLBACK.
+        if is_successful:
+            session.commit()
 
 
 def release_connection(session: Session) -> None:

@@ -18,13 +18,15 @@ async def get_services(request: Request) -> Services:
 AppServices = Annotated[Services, Depends(get_services)]
 
 
-async def get_database_session(services: AppServices) -> AsyncIterator[Session]:
-    """Yield a session that is rolled back on exit: service functions commit explicitly."""
+async def get_database_session(request: Request) -> AsyncIterator[Session]:
+    """Yield a session that ends before the response is sent. Services commit their own writes."""
+    services = await get_services(request)
     async with services.database.acquire_session() as session:
         yield session
 
 
-async def get_current_time(services: AppServices) -> datetime:
+async def get_current_time(request: Request) -> datetime:
+    services = await get_services(request)
     return services.clock()
 
 

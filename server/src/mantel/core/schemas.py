@@ -1,10 +1,11 @@
 """The base schema and the field types that several features share."""
 
 from datetime import date
-from typing import Annotated, Any
+from typing import Annotated, Any, Self
 
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
+from sqlalchemy import Result
 
 from mantel.core.codes import normalize_code
 
@@ -40,6 +41,12 @@ class Schema(BaseModel):
     """snake_case in Python, camelCase in JSON."""
 
     model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, from_attributes=True)
+
+    @classmethod
+    def validate_rows(cls, result: Result[*tuple[Any, ...]]) -> list[Self]:
+        """Return one instance for each row, whose column names must be field names."""
+        field_names = list(result.keys())
+        return [cls(**dict(zip(field_names, row, strict=True))) for row in result.all()]
 
 
 class UpdateSchema(Schema):

@@ -10,7 +10,7 @@ from mantel.core.pagination import PageFilter, select_page, split_page
 from mantel.core.services import Services
 from mantel.exports.layout import build_file_name
 from mantel.exports.models import ExportRun
-from mantel.exports.rows import select_export_rows
+from mantel.exports.rows import build_scope_condition, select_export_rows
 from mantel.exports.schemas import (
     ExportCreate,
     ExportPage,
@@ -37,26 +37,18 @@ def get_scope_classroom_name(session: Session, admin: User, scope: ExportScope) 
 
 
 def preview_export(session: Session, admin: User, scope: ExportScope) -> ExportPreview:
+    condition = build_scope_condition(admin.school_id, scope.month, scope.classroom_id)
+    row_count = session.scalars(select(func.count()).where(condition)).one()
     students = session.execute(
         select_export_rows(admin.school_id, scope.month, scope.classroom_id)
         .with_only_columns(
-            Student.id,
-            Student.name,
-            Student.regional_id,
-            func.max(Classroom.name).label("classroom_name"),
-            func.count().label("row_count"),
+            Student.id, Student.name, func.max(Classroom.name).label("classroom_name")
         )
+        .where(Student.regional_id.is_(None))
         .group_by(Student.id)
         .order_by(Student.name)
-    ).all()
-    return ExportPreview(
-        row_count=sum(student.row_count for student in students),
-        students=[
-            StudentWithoutId.model_validate(student)
-            for student in students
-            if student.regional_id is None
-        ],
     )
+    return ExportPreview(row_count=row_count, students=StudentWithoutId.validate_rows(students))
 
 
 def create_export(

@@ -3,8 +3,12 @@
 from collections.abc import Sequence
 from typing import Any
 
+from pydantic import TypeAdapter
+
 from mantel.menus.models import MenuDay
 from mantel.menus.schemas import Course, CourseKind
+
+COURSE_LIST = TypeAdapter(list[Course])
 
 
 def serialize_courses(courses: Sequence[Course]) -> list[dict[str, Any]]:
@@ -14,4 +18,4 @@ def serialize_courses(courses: Sequence[Course]) -> list[dict[str, Any]]:
 
 
 def parse_courses(menu_day: MenuDay) -> list[Course]:
-    return [Course.model_validate(course) for course in menu_day.courses]
+    return COURSE_LIST.validate_python(menu_day.courses)

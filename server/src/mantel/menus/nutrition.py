@@ -8,7 +8,7 @@ def sum_nutrition_values(values: Sequence[float | None]) -> int | None:
     """Return the exact decimal sum rounded half up, or None if any value is unknown."""
     if None in values:
         return None
-    total = sum((Decimal(str(value)) for value in values), Decimal(0))
+    total = sum(map(Decimal, map(str, values)), Decimal(0))
     return int(total.to_integral_value(ROUND_HALF_UP))
 
 

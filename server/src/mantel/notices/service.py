@@ -25,7 +25,7 @@ def list_notices(session: Session, user: User, filters: NoticeFilter) -> NoticeP
     statement = select_page(select_visible_notices(user), (Notice.sent_at, Notice.id), filters)
     if filters.type is not None:
         statement = statement.where(Notice.type == filters.type)
-    notices = [NoticeResponse(**row) for row in session.execute(statement).mappings()]
+    notices = NoticeResponse.validate_rows(session.execute(statement))
     items, next_cursor = split_page(notices, filters, lambda notice: (notice.sent_at, notice.id))
     return NoticePage(items=items, next_cursor=next_cursor)
 
@@ -59,7 +59,7 @@ def list_recipients(session: Session, admin: User, notice_id: UUID) -> list[Reci
         .where(NoticeRecipient.notice_id == notice.id, User.school_id == admin.school_id)
         .order_by(User.name)
     )
-    return [RecipientResponse.model_validate(row) for row in rows]
+    return RecipientResponse.validate_rows(rows)
 
 
 def mark_notice_read(

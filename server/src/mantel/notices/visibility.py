@@ -13,7 +13,7 @@ from mantel.notices.models import Notice, NoticeRecipient
 from mantel.schools.models import School
 from mantel.students.models import Student, StudentParent
 
-NOTICE_COLUMNS = (
+SELECT_NOTICES = select(
     Notice.id,
     Notice.school_id,
     Notice.type,
@@ -49,25 +49,27 @@ READ_COUNT = (
 )
 
 
+SELECT_SENT_NOTICES = SELECT_NOTICES.add_columns(RECIPIENT_COUNT, READ_COUNT)
+SELECT_RECEIVED_NOTICES = (
+    SELECT_NOTICES.add_columns(NoticeRecipient.read_at)
+    .join(NoticeRecipient)
+    .where(IS_RECIPIENT_IN_TARGET)
+)
+
+
 def select_visible_notices(user: User, *, retracted: bool = False) -> Select[*tuple[Any, ...]]:
     """Select the `NoticeResponse` fields of every notice that `user` may see."""
-    is_retracted = Notice.retracted_at.is_not(None)
-    statement = select(*NOTICE_COLUMNS).where(
-        Notice.school_id == user.school_id, is_retracted if retracted else ~is_retracted
-    )
     match user.role:
         case Role.ADMIN:
-            return statement.add_columns(RECIPIENT_COUNT, READ_COUNT)
+            statement = SELECT_SENT_NOTICES
         case Role.MONITOR:
-            return statement.add_columns(RECIPIENT_COUNT, READ_COUNT).where(
-                Notice.sender_id == user.id
-            )
+            statement = SELECT_SENT_NOTICES.where(Notice.sender_id == user.id)
         case Role.PARENT:
-            return (
-                statement.add_columns(NoticeRecipient.read_at)
-                .join(NoticeRecipient)
-                .where(NoticeRecipient.user_id == user.id, IS_RECIPIENT_IN_TARGET)
-            )
+            statement = SELECT_RECEIVED_NOTICES.where(NoticeRecipient.user_id == user.id)
+    return statement.where(
+        Notice.school_id == user.school_id,
+        Notice.retracted_at.is_not(None) if retracted else Notice.retracted_at.is_(None),
+    )
 
 
 def select_recipient_sessions(notice_ids: Collection[UUID], now: datetime) -> Select[AuthSession]:

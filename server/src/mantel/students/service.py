@@ -2,13 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session, joinedload
 
 from mantel.auth.models import Role, User
+from mantel.classrooms.models import Classroom
 from mantel.classrooms.service import get_classroom
 from mantel.core.errors import NotFoundError, PermissionDeniedError
-from mantel.students.models import Student
+from mantel.students.models import Student, StudentParent
 from mantel.students.schemas import (
     AdminStudentResponse,
     ParentSummary,
@@ -16,6 +17,25 @@ from mantel.students.schemas import (
     StudentResponse,
 )
 from mantel.students.visibility import select_school_students, select_visible_students
+
+STUDENT_COLUMNS = (
+    Student.id,
+    Student.school_id,
+    Student.classroom_id,
+    Classroom.name.label("classroom_name"),
+    Student.name,
+    Student.dining_enrolled,
+    Student.allergens,
+    Student.diet_note,
+)
+PARENT_IDS = select(StudentParent.user_id).where(StudentParent.student_id == Student.id)
+ADMIN_STUDENT_COLUMNS = (
+    *STUDENT_COLUMNS,
+    Student.registration_code,
+    Student.regional_id,
+    Student.archived,
+    func.array(PARENT_IDS.scalar_subquery()).label("parent_ids"),
+)
 
 
 def list_students(
@@ -30,14 +50,14 @@ def list_students(
     if classroom_id is not None:
         classroom = get_classroom(session, user, classroom_id)
         statement = statement.where(Student.classroom_id == classroom.id)
-    statement = statement.order_by(Student.name, Student.id).options(
-        joinedload(Student.classroom, innerjoin=True)
-    )
+    statement = statement.join(Student.classroom).order_by(Student.name, Student.id)
 
-    if user.role is not Role.ADMIN:
-        return [StudentResponse.model_validate(student) for student in session.scalars(statement)]
-    students = session.scalars(statement.options(joinedload(Student.parent_links))).unique()
-    return [AdminStudentResponse.model_validate(student) for student in students]
+    if user.role is Role.ADMIN:
+        rows = session.execute(statement.with_only_columns(*ADMIN_STUDENT_COLUMNS))
+        return list(AdminStudentResponse.validate_rows(rows))
+    return StudentResponse.validate_rows(
+        session.execute(statement.with_only_columns(*STUDENT_COLUMNS))
+    )
 
 
 def get_school_student(session: Session, admin: User, student_id: UUID) -> Student:
