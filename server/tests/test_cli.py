@@ -8,7 +8,12 @@ from tests.support.requests import accept_invitation, get_field_errors
 @pytest.fixture
 def run_cli(settings, session, clock):
     def run_cli(*arguments, database_url=settings.database_url):
-        return CliRunner().invoke(cli, arguments, env={"DATABASE_URL": database_url}, obj=clock)
+        return CliRunner().invoke(
+            cli,
+            arguments,
+            env={"DATABASE_URL": database_url, "REDIS_URL": settings.redis_url},
+            obj=clock,
+        )
 
     return run_cli
 
@@ -104,3 +109,11 @@ def test_unknown_school_code_is_named(run_cli):
     assert (
         run_cli("enrol-school", "--code=NOSUCH").output == "Error: School NOSUCH does not exist\n"
     )
+
+
+def test_unenrolment_reaches_open_sockets(run_cli, parent_client, connect_socket):
+    socket = connect_socket(parent_client)
+
+    run_cli("unenrol-school", "--code=OLIVOS")
+
+    assert socket.drain_events() == [("access:changed", {})]

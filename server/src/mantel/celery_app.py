@@ -28,7 +28,7 @@ def create_celery_app(services: Services) -> Celery:
         task_ignore_result=True,
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
-        # The in-memory scheduler needs no state file: the only periodic task has an interval.
+        # The in-memory scheduler needs no state file: the periodic tasks only have intervals.
         beat_scheduler="celery.beat:Scheduler",
     )
     for task in TASKS:

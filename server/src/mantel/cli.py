@@ -9,13 +9,15 @@ from pydantic import TypeAdapter, ValidationError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
-from mantel.auth.models import Role
+from mantel.auth.models import Role, User
 from mantel.core.clock import Clock, get_system_time
 from mantel.core.database import Database, describe_unreachable_database
 from mantel.core.errors import DomainError
 from mantel.core.schemas import Email, Name
-from mantel.core.settings import DatabaseSettings, load_settings
+from mantel.core.settings import DatabaseSettings, OperatorSettings, load_settings
 from mantel.migrations.runner import upgrade_database
+from mantel.realtime.access import ACCESS_CHANGED_EVENT, list_session_ids
+from mantel.realtime.publisher import RealtimePublisher
 from mantel.schools import service as schools_service
 from mantel.schools.models import School
 from mantel.schools.schemas import SchoolCode, TimezoneName
@@ -128,8 +130,15 @@ def enrol_school(code: str) -> None:
 
 @cli.command("unenrol-school")
 @school_code_option
-def unenrol_school(code: str) -> None:
-    """Block a school's users and keep its data."""
+@click.pass_obj
+def unenrol_school(clock: Clock, code: str) -> None:
+    """Block a school's users and keep its data. With REDIS_URL, open apps are told at once."""
+    settings = load_settings(OperatorSettings)
     with open_session() as session:
-        schools_service.get_school_by_code(session, code).enrolled = False
+        school = schools_service.get_school_by_code(session, code)
+        school.enrolled = False
+        auth_session_ids = list_session_ids(session, clock(), User.school_id == school.id)
+    if settings.redis_url:
+        publisher = RealtimePublisher(settings.redis_url, settings.socket_channel)
+        publisher.emit_event(ACCESS_CHANGED_EVENT, {}, auth_session_ids)
     click.echo(f"School {code} is unenrolled. Its data is kept.")

@@ -67,6 +67,7 @@ def test_decimal_comma_reads_like_a_point(hundredths, separator, unit):
     ("parse_text", "text", "expected_code"),
     [
         (parse_allergens, "1, 7", "allergen_number"),
+        (parse_allergens, "puede contener trazas", "unknown_allergen"),
         (parse_date, "30/02/2027", "invalid_date"),
         (parse_date, "02/13/2027", "invalid_date"),
         (parse_date, "03/11/1926", "invalid_date"),

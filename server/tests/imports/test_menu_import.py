@@ -77,3 +77,10 @@ def test_replacing_a_draft_keeps_its_dinner_suggestion(admin_client):
 def test_invalid_row_is_named_and_stores_nothing(admin_client, rows, expected_error):
     assert list_issues(import_rows(admin_client, *rows)) == [expected_error]
     assert list_dish_names(admin_client) == {}
+
+
+def test_iso_dates_on_the_same_day_of_two_months_are_accepted(admin_client):
+    assert (
+        list_issues(import_rows(admin_client, "2027-02-01;Postre;Pera", "2027-03-01;Postre;Flan"))
+        == []
+    )

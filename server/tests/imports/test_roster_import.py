@@ -137,3 +137,17 @@ def test_dining_enrolment_default_applies_without_a_column(admin_client, params,
 
 def test_upload_over_5_mb_is_refused(admin_client):
     assert get_error(import_rows(admin_client, "x" * 5 * 1024 * 1024)) == (413, "payload_too_large")
+
+
+def test_placeholder_id_matches_no_student(admin_client):
+    import_rows(admin_client, "Ana Gil;2A;-")
+
+    import_rows(admin_client, "Luis Paz;3B;-")
+
+    assert list_students(admin_client, "name") == ["Ana Gil", "Luis Paz"]
+
+
+def test_two_rows_cannot_update_one_student(admin_client, student):
+    response = import_rows(admin_client, "Lucía Castro Gil;2A;0412345;soja", "Lucía Castro;2A")
+
+    assert list_issues(response) == [(3, "Alumno", "ambiguous_name")]

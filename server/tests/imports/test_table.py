@@ -75,9 +75,11 @@ def test_repeated_header_is_not_a_row():
     [
         b"Name,Class,Allergens\nLeo,2A,\nAna,2A,milk,egg",
         b"Name,Class,Allergens,Notes\nLeo,2A,,\nAna,2A,milk,egg,",
+        b"Name,Class,Allergens,Notes\nLeo,2A,,Late\nAna,2A,milk,egg",
+        b"Name,Allergens,,Class\nLeo,,,2A\nAna,milk,egg,2A",
     ],
 )
-def test_unquoted_delimiter_is_a_row_error(content):
+def test_allergen_outside_its_column_is_a_row_error(content):
     errors = read_table(content, ROSTER_LAYOUT).build_report().errors
 
     assert [(error.row, error.code) for error in errors] == [(3, "extra_cells")]
@@ -90,6 +92,10 @@ def test_unquoted_delimiter_is_a_row_error(content):
         (lambda: b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1", "file_is_xls"),
         (lambda: build_zip(b"<document/>"), "unreadable_file"),
         (lambda: b"PK\x03\x04 truncated", "unreadable_file"),
+        (
+            lambda: serialize_workbook(build_workbook(Roster=[HEADER, ["=A1"]])),
+            "uncalculated_formula",
+        ),
         (lambda: b"", "missing_columns"),
         (lambda: b"Name;Age\nAna;7", "missing_columns"),
         (lambda: b"Name;Class;Group\nAna;2A;2B", "duplicate_columns"),
@@ -103,3 +109,39 @@ def test_unusable_file_is_refused_with_its_cause(build_content, expected_code):
         read_cells(build_content())
 
     assert error.value.code == expected_code
+
+
+def test_merged_cell_applies_to_each_of_its_rows():
+    workbook = build_workbook(Roster=[HEADER, ROW, ["Ana", "2º A"]])
+    workbook["Roster"].merge_cells("C2:C3")
+
+    assert read_cells(serialize_workbook(workbook))[1]["allergens"] == "leche, sésamo"
+
+
+def test_each_row_is_read_by_the_header_above_it():
+    cells = read_cells(b"Nombre;Aula\nAna;2A\nAULA;NOMBRE;COMEDOR\n2B;Leo;no")
+
+    assert [(row["given_name"], row["classroom"]) for row in cells] == [
+        ("Ana", "2A"),
+        ("Leo", "2B"),
+    ]
+
+
+def test_several_allergen_columns_are_combined():
+    [cells] = read_cells(b"Nombre;Aula;Alergias;Intolerancias\nAna;2A;huevo;lactosa")
+
+    assert cells["allergens"] == "huevo, lactosa"
+
+
+@given(
+    st.lists(
+        st.sampled_from(["Mª JOSÉ ÑÚÑEZ ÍÑIGO", "Àlex Güell", "Ana", "Óscar Peña"]),
+        min_size=1,
+        max_size=4,
+    ),
+    st.sampled_from(["utf-8", "cp1252"]),
+)
+def test_short_file_of_accented_names_is_decoded(names, encoding):
+    content = build_csv([["Nombre", "Aula"], *([name, "1ºA"] for name in names)], encoding=encoding)
+
+    assert [cells["given_name"] for cells in read_cells(content)] == names

@@ -66,6 +66,7 @@ def test_alert_names_the_date_allergen_and_dishes_once(admin_client, parent_clie
     ("old_dishes", "new_dishes", "expected_count"),
     [
         pytest.param([CHEESE, FLAN], [CHEESE, FLAN_WITH_MILK], 1, id="second_dish_gains_allergen"),
+        pytest.param([CHEESE, FLAN], [FLAN_WITH_MILK | {"name": "Flan con nata"}], 1, id="merged"),
         pytest.param([FLAN], [CHEESE], 1, id="replacement_has_allergen"),
         pytest.param([CHEESE], [CHEESE | {"name": "Queso fresco"}], 0, id="renamed"),
         pytest.param([CHEESE, FLAN], [FLAN, CHEESE], 0, id="reordered"),

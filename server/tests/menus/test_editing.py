@@ -55,3 +55,10 @@ def test_suggestions_use_the_last_saved_version_of_a_dish(admin_client):
     save_menu(admin_client, "2027-02-09", [{"name": "Yogur", "allergens": ["milk"]}])
 
     assert list_values(admin_client.get("/menus/dishes"), "allergens") == [["milk"]]
+
+
+def test_published_day_cannot_be_saved_empty(admin_client):
+    save_menu(admin_client)
+    publish_month(admin_client)
+
+    assert get_error(save_menu(admin_client, dishes=[])) == (422, "empty_published_menu")

@@ -26,7 +26,9 @@ def client_without_redis(request, services, settings, admin_client):
     redis_url = f"redis://127.0.0.1:{request.getfixturevalue(request.param)}/0"
     settings = settings.model_copy(update={"redis_url": redis_url})
     services = replace(
-        services, realtime=RealtimePublisher(settings), task_queue=TaskQueue(settings)
+        services,
+        realtime=RealtimePublisher(redis_url, settings.socket_channel),
+        task_queue=TaskQueue(settings),
     )
     return TestClient(create_app(services), headers=dict(admin_client.headers))
 

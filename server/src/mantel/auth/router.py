@@ -10,13 +10,13 @@ from mantel.auth.schemas import (
     PasswordResetRequest,
     RegistrationRequest,
 )
-from mantel.core.dependencies import AppServices, DatabaseSession
+from mantel.core.dependencies import SLOW_ROUTE_DEPENDENCIES, AppServices, DatabaseSession
 from mantel.core.schemas import EmptyResponse
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
-@router.post("/register", status_code=201)
+@router.post("/register", status_code=201, dependencies=SLOW_ROUTE_DEPENDENCIES)
 def register_parent(
     session: DatabaseSession,
     services: AppServices,
@@ -27,7 +27,7 @@ def register_parent(
         return service.register_parent(session, services, request)
 
 
-@router.post("/accept-invitation", status_code=201)
+@router.post("/accept-invitation", status_code=201, dependencies=SLOW_ROUTE_DEPENDENCIES)
 def accept_invitation(
     session: DatabaseSession,
     services: AppServices,
@@ -38,7 +38,7 @@ def accept_invitation(
         return service.accept_invitation(session, services, request)
 
 
-@router.post("/login")
+@router.post("/login", dependencies=SLOW_ROUTE_DEPENDENCIES)
 def log_in_user(
     session: DatabaseSession, services: AppServices, throttle: RouteThrottle, request: LoginRequest
 ) -> AuthResponse:
@@ -68,7 +68,7 @@ def request_password_reset(
     return EmptyResponse()
 
 
-@router.post("/password-reset/confirm")
+@router.post("/password-reset/confirm", dependencies=SLOW_ROUTE_DEPENDENCIES)
 def confirm_password_reset(
     session: DatabaseSession,
     services: AppServices,

@@ -44,6 +44,7 @@ class Database:
         )
         self.create_session = sessionmaker(self.engine, expire_on_commit=False)
         self._semaphore = anyio.Semaphore(settings.database_pool_size)
+        self.slow_request_semaphore = anyio.Semaphore(max(1, settings.database_pool_size // 2))
 
     @asynccontextmanager
     async def acquire_session(self) -> AsyncIterator[Session]:

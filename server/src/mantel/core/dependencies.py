@@ -30,5 +30,13 @@ async def get_current_time(request: Request) -> datetime:
     return services.clock()
 
 
+async def limit_slow_requests(services: AppServices) -> AsyncIterator[None]:
+    async with services.database.slow_request_semaphore:
+        yield
+
+
+# For routes that hash a password or parse a file. It leaves half of the sessions to other routes.
+SLOW_ROUTE_DEPENDENCIES = [Depends(limit_slow_requests, scope="function")]
+
 DatabaseSession = Annotated[Session, Depends(get_database_session, scope="function")]
 CurrentTime = Annotated[datetime, Depends(get_current_time)]

@@ -27,7 +27,7 @@ def build_services(
         settings=settings,
         clock=clock,
         database=Database(settings),
-        realtime=RealtimePublisher(settings),
+        realtime=RealtimePublisher(settings.redis_url, settings.socket_channel),
         task_queue=TaskQueue(settings),
         push_gateway=push_gateway,
     )

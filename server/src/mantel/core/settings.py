@@ -6,7 +6,7 @@ from sqlalchemy import make_url
 
 
 class DatabaseSettings(BaseSettings):
-    """The environment variables that the operator commands need."""
+    """The environment variables that every process needs."""
 
     model_config = SettingsConfigDict(env_ignore_empty=True, extra="ignore")
 
@@ -16,6 +16,15 @@ class DatabaseSettings(BaseSettings):
     @property
     def database_name(self) -> str:
         return make_url(self.database_url).database or ""
+
+    @property
+    def socket_channel(self) -> str:
+        # Redis pub/sub ignores the database index, so the channel name separates deployments.
+        return f"mantel-socketio-{self.database_name}"
+
+
+class OperatorSettings(DatabaseSettings):
+    redis_url: str | None = None
 
 
 class Settings(DatabaseSettings):
@@ -34,11 +43,6 @@ class Settings(DatabaseSettings):
 
     push_relay_url: Annotated[str, Field(pattern=r"^https?://")] | None = None
     push_relay_ios_topic: str = "app.mantel.mobile"
-
-    @property
-    def socket_channel(self) -> str:
-        # Redis pub/sub ignores the database index, so the channel name separates deployments.
-        return f"mantel-socketio-{self.database_name}"
 
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)

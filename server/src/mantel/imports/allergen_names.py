@@ -6,8 +6,10 @@ from mantel.core.allergens import Allergen, deduplicate_allergens
 from mantel.core.text import fold_text
 from mantel.imports.cells import CellError
 
+MAX_TEXT_LENGTH = 500
+
 # Matches any title that mentions allergens or allergies, so that no such column is ignored.
-ALLERGENS_TITLE_PATTERN = ".*al ?l?erg.*"
+ALLERGENS_TITLE_PATTERN = ".*(al?( ?l)erg|intoleranc|tra[zc][ae]s).*"
 
 NAME_PATTERNS = {
     Allergen.GLUTEN: "(cereale?s (con|amb|que contienen|containing) )?gluten"
@@ -43,6 +45,8 @@ SEPARATOR_PATTERN = re.compile("[-,;:/|+&.()·\N{EN DASH}\N{EM DASH}]")
 
 def parse_allergens(text: str) -> list[Allergen]:
     """Return the named allergens. Any other word or symbol raises, so that none is dropped."""
+    if len(text) > MAX_TEXT_LENGTH:
+        raise CellError("too_long")
     words = " ".join(SEPARATOR_PATTERN.sub(" ", fold_text(text).replace("l·l", "ll")).split())
     if NO_ALLERGENS_PATTERN.fullmatch(words):
         return []
@@ -50,9 +54,18 @@ def parse_allergens(text: str) -> list[Allergen]:
         raise CellError("allergen_number")
     if unknown_words := FILLER_PATTERN.sub("", ANY_NAME_PATTERN.sub("", words)).split():
         raise CellError("unknown_allergen", " ".join(unknown_words))
+    if words and not ANY_NAME_PATTERN.search(words):
+        raise CellError("unknown_allergen")
     return deduplicate_allergens(
         allergen
         for match in ANY_NAME_PATTERN.finditer(words)
         for allergen, pattern in NAME_PATTERNS.items()
         if re.fullmatch(pattern, match[0])
     )
+
+
+def is_allergen_list(text: str) -> bool:
+    try:
+        return bool(parse_allergens(text))
+    except CellError:
+        return False

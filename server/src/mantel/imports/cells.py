@@ -79,13 +79,14 @@ def parse_name(text: str) -> str:
     return text
 
 
-def parse_regional_id(text: str) -> str:
+def parse_regional_id(text: str) -> str | None:
+    """Return None for a placeholder such as "-" or "0", which would match another student."""
     if len(text) > MAX_REGIONAL_ID_LENGTH:
         raise CellError("too_long")
     # A spreadsheet saves a long number as 1,00E+10, which has lost its digits.
     if re.fullmatch(r"\d([.,]\d+)?[eE]\+\d+", text):
         raise CellError("scientific_notation")
-    return parse_name(text)
+    return text if re.search("[1-9]", parse_name(text)) else None
 
 
 def parse_date(text: str) -> date:

@@ -1,5 +1,6 @@
 """Turns a menu table, one dish a row, into the courses of each date."""
 
+import re
 from collections import defaultdict
 from collections.abc import Iterator
 from datetime import date
@@ -11,7 +12,8 @@ from mantel.imports.cells import (
     parse_name,
     parse_nutrition_value,
 )
-from mantel.imports.table import Table, TableLayout, TableRow
+from mantel.imports.header import TableLayout
+from mantel.imports.table import Table, TableRow
 from mantel.menus.schemas import MAX_DISHES_PER_COURSE, Course, CourseKind, Dish
 
 MENU_LAYOUT = TableLayout(
@@ -72,7 +74,8 @@ def read_menu_days(table: Table) -> dict[date, list[Course]]:
             else:
                 row.add_error("too_many_dishes", "dish")
 
-    if has_month_first_dates(list(dishes_by_date)):
+    has_numeric_dates = any(re.match(r"\d\d?[-/.]\d", row.get_text("date")) for row in table.rows)
+    if has_numeric_dates and has_month_first_dates(list(dishes_by_date)):
         table.rows[0].add_error("month_first_date", "date")
     return {
         day: [Course(kind=kind, dishes=dishes) for kind, dishes in dishes_by_kind.items()]

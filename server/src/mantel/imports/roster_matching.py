@@ -25,9 +25,18 @@ class StudentMatcher:
             get_id_key(entry.regional_id) for entry in entries if entry.regional_id
         )
         self._file_name_counts = Counter(fold_text(entry.name) for entry in entries)
+        self._matched_students: set[Student] = set()
 
     def match_entry(self, entry: RosterEntry) -> Student | None:
         """Return the entry's student, or None for a new one. An ambiguity is a row error."""
+        student = self._match_id_or_name(entry)
+        if student in self._matched_students and not entry.row.errors:
+            entry.row.add_error("ambiguous_name", get_name_field(entry.row), entry.name)
+        if student is not None:
+            self._matched_students.add(student)
+        return student
+
+    def _match_id_or_name(self, entry: RosterEntry) -> Student | None:
         if entry.regional_id:
             id_key = get_id_key(entry.regional_id)
             candidates = self._students_by_id[id_key]

@@ -6,7 +6,8 @@ from mantel.core.allergens import Allergen
 from mantel.core.schemas import MAX_NAME_LENGTH
 from mantel.imports.allergen_names import ALLERGENS_TITLE_PATTERN, parse_allergens
 from mantel.imports.cells import parse_active_status, parse_boolean, parse_name, parse_regional_id
-from mantel.imports.table import Table, TableLayout, TableRow
+from mantel.imports.header import TableLayout
+from mantel.imports.table import Table, TableRow
 
 STUDENT_SUFFIX = "( (del? )?(l )?alumn[oe]( a)?)?"
 

@@ -1,53 +1,24 @@
-"""The table reader of both importers: it finds the header and gives cells by field name."""
+"""The table reader of both importers: it gives each row's cells by field name."""
 
-import re
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass, field
 from itertools import islice
 from typing import TypeVar
 
 from mantel.core.errors import InvalidInputError
-from mantel.core.text import fold_text
 from mantel.imports.cells import CellError
+from mantel.imports.csv_reader import read_csv
+from mantel.imports.header import Header, TableLayout
 from mantel.imports.schemas import ImportReport, RowIssue
-from mantel.imports.sheets import (
-    MAX_HEADER_ROW_NUMBER,
-    Sheet,
-    check_row_count,
-    read_sheets,
-)
+from mantel.imports.sheets import MAX_HEADER_ROW_NUMBER, Sheet, check_row_count
+from mantel.imports.xlsx_reader import read_workbook
 
-MAX_TITLE_LENGTH = 100
+PDF_SIGNATURE = b"%PDF"
+XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
+ZIP_SIGNATURE = b"PK\x03\x04"
+MAX_REPORTED_VALUE_LENGTH = 100
 
 ValueT = TypeVar("ValueT")
-
-
-@dataclass(frozen=True)
-class TableLayout:
-    """`title_patterns` maps each field to regexes for its titles, as lower-case unaccented words.
-
-    A header must contain at least one field of each of `required_groups`.
-    """
-
-    title_patterns: Mapping[str, Sequence[str]]
-    required_groups: Sequence[Sequence[str]]
-
-    def find_field(self, title: str) -> str | None:
-        words = " ".join(re.findall(r"[a-z0-9]+", fold_text(title[:MAX_TITLE_LENGTH])))
-        for field_name, patterns in self.title_patterns.items():
-            if any(re.fullmatch(pattern, words) for pattern in patterns):
-                return field_name
-        return None
-
-    def find_fields(self, titles: Sequence[str]) -> set[str]:
-        return {name for title in titles if (name := self.find_field(title))}
-
-    def count_fields(self, titles: Sequence[str]) -> int:
-        return len(self.find_fields(titles))
-
-    def list_missing_fields(self, titles: Sequence[str]) -> list[str]:
-        fields = self.find_fields(titles)
-        return [group[0] for group in self.required_groups if fields.isdisjoint(group)]
 
 
 @dataclass
@@ -87,7 +58,7 @@ class TableRow:
             sheet=self.sheet_name,
             row=self.number,
             column=self.titles.get(field_name),
-            value=(value or self.get_text(field_name))[:MAX_TITLE_LENGTH],
+            value=(value or self.get_text(field_name))[:MAX_REPORTED_VALUE_LENGTH],
         )
 
 
@@ -115,24 +86,32 @@ def require_no_errors(report: ImportReport) -> None:
         )
 
 
+def read_sheets(content: bytes, layout: TableLayout) -> list[Sheet]:
+    if content.startswith(PDF_SIGNATURE):
+        raise InvalidInputError("file_is_pdf", "file is a PDF; expected CSV or XLSX")
+    if content.startswith(XLS_SIGNATURE):
+        raise InvalidInputError(
+            "file_is_xls", "file is an .xls or encrypted workbook; save it as XLSX"
+        )
+    if content.startswith(ZIP_SIGNATURE):
+        return read_workbook(content)
+    return [read_csv(content, layout.count_fields)]
+
+
 def read_table(content: bytes, layout: TableLayout) -> Table:
     """Read every sheet that has the layout's header."""
     table = Table()
-    headers: list[list[str]] = [[]]
-    for sheet in read_sheets(content, layout.count_fields):
-        if not sheet.rows:
-            continue
-        header_number = max(
-            islice(sheet.rows, MAX_HEADER_ROW_NUMBER),
-            key=lambda number: layout.count_fields(sheet.rows[number]),
-        )
-        headers.append(sheet.rows[header_number])
-        if layout.list_missing_fields(headers[-1]):
-            table.ignored_sheets.append(sheet.name or "")
-        else:
-            append_sheet(table, sheet, header_number, layout)
+    sheets = [sheet for sheet in read_sheets(content, layout) if sheet.rows]
+    for sheet in sheets:
+        append_sheet(table, sheet, layout)
 
-    if missing_fields := min(map(layout.list_missing_fields, headers), key=len):
+    if len(table.ignored_sheets) == len(sheets):
+        first_rows = [
+            cells
+            for sheet in sheets
+            for cells in islice(sheet.rows.values(), MAX_HEADER_ROW_NUMBER)
+        ]
+        missing_fields = min(map(layout.list_missing_fields, first_rows or [[]]), key=len)
         raise InvalidInputError(
             "missing_columns",
             f"No header row has a column for: {', '.join(missing_fields)}",
@@ -142,39 +121,19 @@ def read_table(content: bytes, layout: TableLayout) -> Table:
     return table
 
 
-def append_sheet(table: Table, sheet: Sheet, header_number: int, layout: TableLayout) -> None:
-    header = sheet.rows[header_number]
-    indexes_by_field: dict[str, int] = {}
-    for index, title in enumerate(header):
-        field_name = layout.find_field(title)
-        if field_name in indexes_by_field:
-            titles = [header[indexes_by_field[field_name]], title]
-            raise InvalidInputError(
-                "duplicate_columns",
-                f"Columns {titles} both match {field_name}",
-                details={"titles": titles},
+def append_sheet(table: Table, sheet: Sheet, layout: TableLayout) -> None:
+    """Read each row by the nearest header above it. Rows above the first header are titles."""
+    header = None
+    for number, cells in sheet.rows.items():
+        if not layout.list_missing_fields(cells):
+            header = Header(cells, layout)
+            table.ignored_columns += header.ignored_titles_by_index.values()
+        elif header:
+            row = TableRow(
+                sheet.name, number, header.titles_by_field, header.get_cells_by_field(cells)
             )
-        if field_name:
-            indexes_by_field[field_name] = index
-        elif title:
-            table.ignored_columns.append(title)
-
-    titles_by_field = {
-        name: header[index][:MAX_TITLE_LENGTH] for name, index in indexes_by_field.items()
-    }
-    data_rows = {
-        number: cells
-        for number, cells in sheet.rows.items()
-        if number > header_number and cells != header
-    }
-    titled_width = max(index for index, title in enumerate(header) if title) + 1
-    csv_width = max(len(header), min(map(len, data_rows.values()), default=0))
-    for number, cells in data_rows.items():
-        values = {
-            name: cells[index] for name, index in indexes_by_field.items() if index < len(cells)
-        }
-        row = TableRow(sheet.name, number, titles_by_field, values)
-        # An unquoted delimiter shifts cells to the right, which could drop an allergen.
-        if any(cells[titled_width:]) or (sheet.name is None and len(cells) > csv_width):
-            row.add_error("extra_cells")
-        table.rows.append(row)
+            if header.has_stray_cell(cells):
+                row.add_error("extra_cells")
+            table.rows.append(row)
+    if header is None:
+        table.ignored_sheets.append(sheet.name or "")

@@ -29,14 +29,18 @@ class AllergenAlert:
 def pair_dishes(
     old_dishes: Sequence[Dish], new_dishes: Sequence[Dish]
 ) -> list[tuple[Dish | None, Dish]]:
-    """Pair each new dish with the old one of the same name, else with a removed one, else None."""
+    """Pair each changed dish with its old version, or with None if it has none.
+
+    If exactly one name left the course and one entered it, that dish was renamed or replaced.
+    """
     old_dishes_by_name = {dish.name: dish for dish in old_dishes}
     new_names = {dish.name for dish in new_dishes}
-    removed_dishes = (dish for dish in old_dishes if dish.name not in new_names)
+    removed_names = old_dishes_by_name.keys() - new_names
+    added_names = new_names - old_dishes_by_name.keys()
+    if len(removed_names) == len(added_names) == 1:
+        old_dishes_by_name[added_names.pop()] = old_dishes_by_name[removed_names.pop()]
     return [
-        (old_dishes_by_name.get(dish.name) or next(removed_dishes, None), dish)
-        for dish in new_dishes
-        if dish not in old_dishes
+        (old_dishes_by_name.get(dish.name), dish) for dish in new_dishes if dish not in old_dishes
     ]
 
 

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from mantel.auth.models import User
 from mantel.core.dates import get_month_range
-from mantel.core.errors import ConflictError, NotFoundError
+from mantel.core.errors import ConflictError, InvalidInputError, NotFoundError
 from mantel.core.services import Services
 from mantel.menus.allergen_alerts import add_alert_notices, list_allergen_alerts
 from mantel.menus.courses import serialize_courses
@@ -32,8 +32,8 @@ def save_menu_day(
         menu_day = MenuDay(school_id=admin.school_id, date=menu_date)
     menu_day.courses = serialize_courses(request.courses)
     menu_day.dinner_suggestion = request.dinner_suggestion
-    if not menu_day.courses:
-        menu_day.status = MenuStatus.DRAFT
+    if not menu_day.courses and menu_day.status is MenuStatus.PUBLISHED:
+        raise InvalidInputError("empty_published_menu", "courses of a published day need a dish")
     session.add(menu_day)
     notices = add_alert_notices(session, admin, menu_date, alerts, now)
     session.commit()

@@ -7,7 +7,12 @@ from mantel.auth.dependencies import (
     CurrentUser,
     RouteThrottle,
 )
-from mantel.core.dependencies import AppServices, CurrentTime, DatabaseSession
+from mantel.core.dependencies import (
+    SLOW_ROUTE_DEPENDENCIES,
+    AppServices,
+    CurrentTime,
+    DatabaseSession,
+)
 from mantel.core.schemas import EmptyResponse
 from mantel.profile import account, service
 from mantel.profile.schemas import (
@@ -40,7 +45,7 @@ def delete_account(
     return EmptyResponse()
 
 
-@router.post("/password")
+@router.post("/password", dependencies=SLOW_ROUTE_DEPENDENCIES)
 def change_password(
     auth_session: CurrentAuthSession,
     session: DatabaseSession,
@@ -57,9 +62,9 @@ def change_password(
 def link_student(
     parent: CurrentParent,
     session: DatabaseSession,
-    now: CurrentTime,
+    services: AppServices,
     throttle: RouteThrottle,
     request: LinkStudentRequest,
 ) -> ProfileResponse:
     with throttle.limit_failures(parent.email):
-        return service.link_student(session, parent, request.student_code, now)
+        return service.link_student(session, services, parent, request.student_code)

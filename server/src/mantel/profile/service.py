@@ -4,7 +4,9 @@ from sqlalchemy.orm import Session
 
 from mantel.auth.models import Role, User
 from mantel.classrooms.service import list_classroom_summaries
+from mantel.core.services import Services
 from mantel.profile.schemas import ProfileResponse, ProfileUpdate
+from mantel.realtime.access import emit_access_changed
 from mantel.schools.schemas import AdminSchoolResponse, SchoolResponse
 from mantel.students.parent_links import add_parent_link, get_student_by_code
 from mantel.students.service import list_students
@@ -36,7 +38,8 @@ def update_profile(
     return get_profile(session, user, now)
 
 
-def link_student(session: Session, parent: User, code: str, now: datetime) -> ProfileResponse:
+def link_student(session: Session, services: Services, parent: User, code: str) -> ProfileResponse:
     add_parent_link(session, get_student_by_code(session, parent.school_id, code), parent)
     session.commit()
-    return get_profile(session, parent, now)
+    emit_access_changed(session, services, User.id == parent.id)
+    return get_profile(session, parent, services.clock())

@@ -1,4 +1,5 @@
 from collections.abc import Collection
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
@@ -13,15 +14,18 @@ from mantel.students.models import StudentParent
 ACCESS_CHANGED_EVENT = "access:changed"
 
 
+def list_session_ids(
+    session: Session, now: datetime, *user_criteria: ColumnElement[bool]
+) -> list[UUID]:
+    statement = select_active_sessions(now).with_only_columns(AuthSession.id)
+    return list(session.scalars(statement.where(*user_criteria)))
+
+
 def emit_access_changed(
     session: Session, services: Services, *user_criteria: ColumnElement[bool]
 ) -> None:
     """Tell the open apps of the matching users that what they may see has changed."""
-    auth_session_ids = session.scalars(
-        select_active_sessions(services.clock())
-        .with_only_columns(AuthSession.id)
-        .where(*user_criteria)
-    ).all()
+    auth_session_ids = list_session_ids(session, services.clock(), *user_criteria)
     services.realtime.emit_event(ACCESS_CHANGED_EVENT, {}, auth_session_ids)
 
 

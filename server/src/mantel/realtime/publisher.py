@@ -4,8 +4,6 @@ from uuid import UUID
 
 import socketio
 
-from mantel.core.settings import Settings
-
 PUBLISH_TIMEOUT_SECONDS = 0.25
 # After a timeout, events are dropped for this long, so that a batch waits for Redis only once.
 SUSPENSION_SECONDS = 2
@@ -23,11 +21,11 @@ class RealtimePublisher:
     outage would lose. During an outage events are dropped; the app refetches to catch up.
     """
 
-    def __init__(self, settings: Settings) -> None:
+    def __init__(self, redis_url: str, channel: str) -> None:
         self._suspended_until = 0.0
         self._manager = socketio.RedisManager(
-            settings.redis_url,
-            channel=settings.socket_channel,
+            redis_url,
+            channel=channel,
             write_only=True,
             redis_options={
                 "socket_timeout": PUBLISH_TIMEOUT_SECONDS,
