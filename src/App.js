@@ -1,5 +1,6 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -18,8 +19,9 @@ export function createApp(services) {
 
   return function App() {
     useDeviceStateListeners(services.network);
+    const [contextValue] = useState(() => ({ ...services, launchLink: { isConsumed: false } }));
     return (
-      <ServicesContext value={services}>
+      <ServicesContext value={contextValue}>
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <StatusBar style="light" />

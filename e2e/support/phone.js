@@ -21,7 +21,8 @@ export class Phone {
       ({ options, credentials }) => {
         window.mantelOptions = options;
         if (credentials && localStorage.length === 0) {
-          localStorage.setItem('mantel.credentials.v1', JSON.stringify(credentials));
+          localStorage.setItem('mantel.token.v1', credentials.token);
+          localStorage.setItem('mantel.userId.v1', credentials.userId);
         }
       },
       {

@@ -15,11 +15,7 @@ export default function Banner({ icon, title, message, tone = 'primary', actionL
   const Container = onPress ? Touchable : View;
   const containerProps = onPress ? { onPress } : { role: 'alert', accessible: true };
   return (
-    <Container
-      aria-live="polite"
-      style={[styles.banner, { backgroundColor: colors[soft] }]}
-      {...containerProps}
-    >
+    <Container style={[styles.banner, { backgroundColor: colors[soft] }]} {...containerProps}>
       <Icon name={icon} color={strong} />
       <Stack gap="none" grow>
         {title && (
@@ -33,7 +29,7 @@ export default function Banner({ icon, title, message, tone = 'primary', actionL
           </AppText>
         )}
       </Stack>
-      {onPress && (
+      {onPress && actionLabel && (
         <AppText variant="label" weight="bold" color={strong}>
           {actionLabel}
         </AppText>

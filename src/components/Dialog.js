@@ -7,14 +7,13 @@ import Card from './Card';
 import { useColors } from '../contexts/PreferencesContext';
 import { radii, sizes, spacing } from '../theme/metrics';
 
-/** `onClose` receives true if the user confirmed. `isInformative` omits the cancel button. */
+/** `onClose` receives true for confirm, false for cancel, and null for the system back action. */
 export default function Dialog({
   title,
   message,
   confirmLabel,
   cancelLabel,
   isDestructive,
-  isInformative,
   onClose,
 }) {
   const { t } = useTranslation();
@@ -24,8 +23,9 @@ export default function Dialog({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={() => onClose(false)}
+      // iOS cannot present another modal while this one fades out.
+      animationType="none"
+      onRequestClose={() => onClose(null)}
     >
       <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
         <Card style={styles.card}>
@@ -37,16 +37,15 @@ export default function Dialog({
           </ScrollView>
           <Button
             variant={isDestructive ? 'danger' : 'primary'}
-            label={confirmLabel ?? t('common.ok')}
+            label={confirmLabel}
             onPress={() => onClose(true)}
           />
-          {!isInformative && (
-            <Button
-              variant="secondary"
-              label={cancelLabel ?? t('common.cancel')}
-              onPress={() => onClose(false)}
-            />
-          )}
+
+          <Button
+            variant="secondary"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={() => onClose(false)}
+          />
         </Card>
       </View>
     </Modal>

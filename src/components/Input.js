@@ -15,6 +15,7 @@ export default function Input({ leading, trailing, hasError, onBlur, ...inputPro
       <TextInput
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={maxFontScales.content}
+        scrollEnabled={!inputProps.multiline}
         placeholderTextColor={colors.textSecondary}
         style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
         onFocus={() => setIsFocused(true)}

@@ -5,22 +5,25 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Row from './Row';
 import { useColors } from '../contexts/PreferencesContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { tones } from '../theme/colors';
-import { radii, spacing } from '../theme/metrics';
+import { radii, sizes, spacing } from '../theme/metrics';
 
-/** Shown at the top, where neither the keyboard nor an action bar can cover it. */
+/** Shown above the tab bar and the action bar. Touches pass through it. */
 export default function Toast({ message, tone }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { strong, soft } = tones[tone];
+  useAnnouncement(message);
   return (
     <Row
       style={[
         styles.toast,
         {
-          top: insets.top + spacing.sm,
+          bottom: insets.bottom + sizes.tabBar + sizes.control + spacing.xxxl,
           backgroundColor: colors[soft],
-          boxShadow: `0 4px 16px ${colors.backdrop}`,
+          boxShadow: `0 4px 16px ${colors.shadow}`,
+          borderColor: colors[strong],
         },
       ]}
     >
@@ -38,6 +41,7 @@ const styles = StyleSheet.create({
     left: spacing.lg,
     right: spacing.lg,
     padding: spacing.lg,
+    borderWidth: 1,
     borderRadius: radii.card,
     pointerEvents: 'none',
   },

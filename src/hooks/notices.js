@@ -20,7 +20,7 @@ export function useNoticesQuery(type = 'all') {
       noticesApi.listNotices(client, { cursor: pageParam, type: type === 'all' ? null : type }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    // A filter that was never fetched starts from the unfiltered list, which also works offline.
+    // A filter starts from the unfiltered list, which also works offline.
     placeholderData() {
       const items = flattenPages(queryClient.getQueryData([...LIST_KEY, 'all'])).filter(
         (notice) => notice.type === type,
@@ -28,7 +28,8 @@ export function useNoticesQuery(type = 'all') {
       return items.length > 0 ? { pages: [{ items }], pageParams: [null] } : undefined;
     },
     select: flattenPages,
-    meta: { offlineDays: 365 },
+    // An unused filter is never refetched, so keeping it would keep retracted notices.
+    ...(type === 'all' ? { meta: { offlineDays: 365 } } : { gcTime: 0 }),
   });
 }
 

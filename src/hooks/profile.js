@@ -8,15 +8,14 @@ import { useProfile } from '../contexts/ProfileContext';
 import { useServices } from '../contexts/ServicesContext';
 import { useApiClient, useSession } from '../contexts/SessionContext';
 import { updateQueue } from '../storage/attendanceQueue';
-import { updateClockOffset } from '../storage/serverClock';
+import { measureClockOffset } from '../storage/serverClock';
 
 export function useProfileQuery() {
   const { client, setIsSchoolEnrolled } = useSession();
   return useQuery({
     queryKey: ['profile'],
     async queryFn() {
-      const { serverTime, ...profile } = await profileApi.getProfile(client);
-      await updateClockOffset(serverTime);
+      const profile = await measureClockOffset(() => profileApi.getProfile(client));
       setIsSchoolEnrolled(true);
       return profile;
     },

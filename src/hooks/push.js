@@ -22,7 +22,7 @@ export function usePushPermission() {
 /** Asks for permission on mount and keeps the server's copy of the device token current. */
 export function usePushRegistration() {
   const { t } = useTranslation();
-  const { push } = useServices();
+  const { push, crashReporter } = useServices();
   const client = useApiClient();
   const queryClient = useQueryClient();
   const isGranted = usePushPermission() === 'granted';
@@ -33,6 +33,8 @@ export function usePushRegistration() {
   });
   const { mutate: registerToken } = useMutation({
     mutationFn: async (token) => savePushToken(client, token ?? (await push.getToken())),
+    // A failed request is repeated on resume. Any other failure means a misconfigured build.
+    onError: (error) => error.name !== 'ApiError' && crashReporter.captureError(error),
   });
 
   useEffect(() => requestPermission(), [requestPermission]);

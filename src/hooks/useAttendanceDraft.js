@@ -13,18 +13,27 @@ export function useAttendanceDraft(rows, date) {
   const { showToast } = useFeedback();
   const { saveEdits } = useAttendanceSync();
   const isOnline = useIsOnline();
-  const [states, setStates] = useState({});
+  const [tappedStates, setTappedStates] = useState({});
+  // The defaults are derived, so that they give way to records that load after the tap.
+  const [isAllMarked, setIsAllMarked] = useState(false);
+  const states = isAllMarked ? fillUnmarkedRows(rows, tappedStates) : tappedStates;
   const edits = listEdits(rows, states, date);
 
   const setStudentState = useCallback(
-    (studentId, state) => setStates((current) => ({ ...current, [studentId]: state })),
+    (studentId, state) => setTappedStates((current) => ({ ...current, [studentId]: state })),
     [],
   );
 
+  function clearStates() {
+    setIsAllMarked(false);
+    setTappedStates({});
+  }
+
   const save = useAction(async () => {
     await saveEdits(edits);
+    setIsAllMarked(false);
     // A mark that changed while the save was running stays in the draft.
-    setStates((current) =>
+    setTappedStates((current) =>
       Object.fromEntries(Object.entries(current).filter(([id, state]) => state !== states[id])),
     );
     showToast(t(isOnline ? 'attendance.saved' : 'attendance.savedOffline'));
@@ -35,8 +44,8 @@ export function useAttendanceDraft(rows, date) {
     hasEdits: edits.length > 0,
     markedCount: rows.filter((row) => states[row.student.id] ?? row.state).length,
     setStudentState,
-    markAllPresent: () => setStates((current) => fillUnmarkedRows(rows, current)),
-    clearStates: () => setStates({}),
+    markAllPresent: () => setIsAllMarked(true),
+    clearStates,
     save,
   };
 }

@@ -8,7 +8,7 @@ import { MAX_BATCH_SIZE, saveAttendance } from '../api/attendance';
 import { useFeedback } from '../contexts/FeedbackContext';
 import { useApiClient } from '../contexts/SessionContext';
 import { readQueue } from '../storage/attendanceQueue';
-import { updateClockOffset } from '../storage/serverClock';
+import { measureClockOffset } from '../storage/serverClock';
 import { applyUploadResults, listStoredRecords } from '../utils/attendanceQueue';
 
 const MAX_RETRY_DELAY_MS = 60000;
@@ -22,8 +22,7 @@ export function useAttendanceUpload(userId, transformQueue) {
   const [failureCount, setFailureCount] = useState(0);
 
   async function uploadBatch(records) {
-    const { results, serverTime } = await saveAttendance(client, records);
-    await updateClockOffset(serverTime);
+    const { results } = await measureClockOffset(() => saveAttendance(client, records));
     await cacheStoredRecords(listStoredRecords(records, results));
     await transformQueue((queue) => applyUploadResults(queue, records, results));
 

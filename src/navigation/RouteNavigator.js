@@ -16,10 +16,10 @@ const Stack = createStackNavigator();
  * name to its component. A screen that is not listed cannot be opened, also not by a link.
  */
 export default function RouteNavigator({ routes }) {
-  const { push } = useServices();
+  const services = useServices();
   const { isDark } = usePreferences();
   const { background, card, primary, text, divider } = useColors();
-  const linking = useMemo(() => createLinking(routes, push), [routes, push]);
+  const linking = useMemo(() => createLinking(routes, services), [routes, services]);
 
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const colors = { background, card, primary, text, border: divider, notification: primary };

@@ -1,3 +1,4 @@
+import { getStateFromPath } from '@react-navigation/native';
 import { Linking } from 'react-native';
 
 const URL_PREFIX = 'mantel://';
@@ -61,14 +62,25 @@ function getNoticeUrl(noticeId) {
   return `${URL_PREFIX}notices/${noticeId}`;
 }
 
+/** Returns the URL that launched the app to the first navigator that has a route for it. */
+async function consumeLaunchUrl(launchLink, config) {
+  const url = await Linking.getInitialURL();
+  if (launchLink.isConsumed || !url || !getStateFromPath(url.replace(URL_PREFIX, ''), config)) {
+    return null;
+  }
+  launchLink.isConsumed = true;
+  return url;
+}
+
 /** Returns React Navigation's linking options. A tapped push is a link to its notice. */
-export function createLinking(routes, push) {
+export function createLinking(routes, { push, launchLink }) {
+  const config = buildConfig(routes);
   return {
     prefixes: [URL_PREFIX],
-    config: buildConfig(routes),
+    config,
     async getInitialURL() {
       const noticeId = routes.tabs && push.consumeInitialNoticeId();
-      return noticeId ? getNoticeUrl(noticeId) : Linking.getInitialURL();
+      return noticeId ? getNoticeUrl(noticeId) : consumeLaunchUrl(launchLink, config);
     },
     subscribe(listener) {
       const urlSubscription = Linking.addEventListener('url', ({ url }) => listener(url));

@@ -37,7 +37,7 @@ export function createQueryCache(userId) {
         refetchOnWindowFocus: 'always',
         refetchOnReconnect: 'always',
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always' },
       dehydrate: { serializeData: truncatePages },
     },
   });

@@ -17,10 +17,10 @@ export const noticeSymbols = {
 export const menuStatusSymbols = {
   published: { icon: 'check', tone: 'success' },
   draft: { icon: 'pencil', tone: 'warning' },
-  empty: { icon: 'plus', tone: 'primary' },
+  empty: { icon: 'plus', tone: 'neutral' },
 };
 
-export const closureSymbol = { icon: 'minus-circle-outline', tone: 'neutral' };
+export const closureSymbol = { icon: 'minus-circle-outline' };
 
 export const courseIcons = {
   first: 'bowl-mix-outline',

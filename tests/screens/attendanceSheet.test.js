@@ -87,3 +87,22 @@ it('tells a monitor without classrooms what to do', async () => {
 
   expect(screen.getByText('Ask your school to assign you a group')).toBeOnTheScreen();
 });
+
+it('lets a record that loads after Mark all present keep its state', async () => {
+  const { server, returnToForeground } = await openSheet();
+  await tapButton('Mark all present');
+  server.storedRecords = [{ studentId: HUGO.id, date: TODAY, state: 'absent', updatedAt: NOW }];
+
+  await returnToForeground();
+
+  expect(screen.getByRole('radio', { name: 'Hugo Castro: Absent' })).toBeChecked();
+});
+
+it('moves to the new day when it was left open overnight', async () => {
+  const { returnToForeground } = await openSheet();
+  jest.setSystemTime(new Date('2027-02-09T12:00:00Z'));
+
+  await returnToForeground();
+
+  expect(screen.getByRole('radio', { name: 'Today' })).toBeChecked();
+});

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { advanceTime, launchApp, tapControl } from '../support/phone';
+import { advanceTime, launchApp, signIn, tapControl } from '../support/phone';
 
 const MENU_EDITOR_URL = 'mantel://menus/2027-02-08/edit';
 
@@ -24,4 +24,21 @@ it('returns a running app to Home for a refused link', async () => {
   await advanceTime();
 
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+it('opens the launch link after sign-in', async () => {
+  await launchApp('parent', { isSignedIn: false, url: 'mantel://notices' });
+
+  await signIn();
+
+  expect(screen.getByRole('tab', { name: 'Notices' })).toBeSelected();
+});
+
+it('does not replay a launch link that was already opened', async () => {
+  await launchApp('parent', { isSignedIn: false, url: 'mantel://sign-in' });
+
+  await signIn();
+
+  expect(screen.getByText('Hello, Marta')).toBeOnTheScreen();
+  expect(screen.queryByText('Your account doesn’t have access to that.')).toBeNull();
 });

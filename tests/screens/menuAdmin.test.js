@@ -114,3 +114,15 @@ it('reports the drafts that a week copy kept', async () => {
 
   expect(screen.getByText('Monday 8 February: its draft was kept')).toBeOnTheScreen();
 });
+
+it('keeps input typed offline when the connection returns', async () => {
+  const { server, setOnline } = await launchApp('admin', { url: 'mantel://menus' });
+  await setOnline(false);
+  await tapButton(/, Today, /);
+  await fillFields({ Dessert: 'Pear' });
+  server.routes['GET /menus'] = () => new Promise(() => {});
+
+  await setOnline(true);
+
+  expect(screen.getByLabelText('Dessert')).toHaveDisplayValue('Pear');
+});

@@ -14,7 +14,6 @@ export default function TextField({
   name,
   label,
   hint,
-  grow,
   validate,
   characterLimit = Infinity,
   nextName,
@@ -41,7 +40,7 @@ export default function TextField({
     : { enterKeyHint: onSubmit && 'done', onSubmitEditing: onSubmit };
 
   return (
-    <Field label={label} hint={hint} counter={counter} error={error} grow={grow}>
+    <Field label={label} hint={hint} counter={counter} error={error}>
       <Input
         ref={ref}
         aria-label={label}

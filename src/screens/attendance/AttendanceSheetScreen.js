@@ -32,6 +32,14 @@ export default function AttendanceSheetScreen({ navigation, route }) {
   const draft = useAttendanceDraft(rows, date);
   const { confirmDiscard } = useDiscardPrompt(draft.hasEdits);
 
+  // A sheet that was left open overnight moves to the new day, unless it has unsaved marks.
+  const [previousToday, setPreviousToday] = useState(today);
+  if (today !== previousToday && !draft.hasEdits) {
+    setPreviousToday(today);
+    setDate(today);
+    draft.clearStates();
+  }
+
   const isOpen = load.status === 'ready' && isSchoolDay(calendar, date);
   const isEditable = isOpen && canEditAttendance({ role, calendar, today, date });
   const progress = { markedCount: draft.markedCount, dinerCount: rows.length };
@@ -69,7 +77,14 @@ export default function AttendanceSheetScreen({ navigation, route }) {
         subtitle={isOpen && t('attendance.progress', progress)}
         actions={<SyncBadge />}
       >
-        {calendar && <DateChips calendar={calendar} date={date} onChange={changeDate} />}
+        {calendar && (
+          <DateChips
+            calendar={calendar}
+            date={date}
+            hasEdits={draft.hasEdits}
+            onChange={changeDate}
+          />
+        )}
       </Header>
       <List
         load={load}
@@ -86,7 +101,7 @@ export default function AttendanceSheetScreen({ navigation, route }) {
                 message={t('attendance.readOnlyMessage')}
               />
             )}
-            {isOpen && !hasLoadedRecords && load.isOutdated && (
+            {isOpen && !hasLoadedRecords && (
               <Banner icon="information-outline" message={t('attendance.recordsNotLoaded')} />
             )}
           </>

@@ -8,11 +8,13 @@ import HeaderChip from '../../components/HeaderChip';
 import HeaderPanel from '../../components/HeaderPanel';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
+import { useFeedback } from '../../contexts/FeedbackContext';
 import { useFormatters, useToday } from '../../contexts/ProfileContext';
 import { radii } from '../../theme/metrics';
 import { isSchoolDay, listMonitorDates } from '../../utils/schoolDays';
 
-export default function DateChips({ calendar, date, onChange }) {
+export default function DateChips({ calendar, date, hasEdits, onChange }) {
+  const { showToast } = useFeedback();
   const { t } = useTranslation();
   const today = useToday();
   const { formatDate } = useFormatters();
@@ -24,6 +26,10 @@ export default function DateChips({ calendar, date, onChange }) {
     chipDate === today
       ? t('common.today')
       : formatDate(chipDate, recentDates.includes(chipDate) ? 'chip' : 'short');
+
+  // iOS cannot show the discard dialog while the picker closes, so edits must be settled first.
+  const openPicker = () =>
+    hasEdits ? showToast(t('attendance.saveFirst'), 'warning') : setIsPickerOpen(true);
 
   return (
     <Row gap="sm">
@@ -40,7 +46,7 @@ export default function DateChips({ calendar, date, onChange }) {
       <HeaderPanel
         aria-label={t('attendance.chooseDate')}
         style={styles.pickerButton}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={openPicker}
       >
         <Icon name="calendar-month-outline" color="onHeader" />
       </HeaderPanel>

@@ -29,7 +29,7 @@ export default function AdminMenusScreen({ navigation }) {
   const load = useScreenQueries(calendarQuery, menusQuery);
   const days =
     load.status === 'ready' ? listMenuStatuses(month, calendarQuery.data, menusQuery.data) : [];
-  const unfinishedDays = days.filter(({ date, status }) => date >= today && status !== 'published');
+  const upcomingDays = days.filter(({ date }) => date >= today);
 
   const getMarker = (status) => ({
     ...menuStatusSymbols[status],
@@ -73,8 +73,8 @@ export default function AdminMenusScreen({ navigation }) {
             onPress={() => navigation.navigate('ImportMenus')}
           />
         </Row>
-        {unfinishedDays.length > 0 && <SectionTitle>{t('menuAdmin.unfinished')}</SectionTitle>}
-        {unfinishedDays.map(({ date, menuDay, status }) => (
+        {upcomingDays.length > 0 && <SectionTitle>{t('menus.comingUp')}</SectionTitle>}
+        {upcomingDays.map(({ date, menuDay, status }) => (
           <MenuDayRow
             key={date}
             date={date}

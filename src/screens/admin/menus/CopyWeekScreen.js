@@ -28,6 +28,7 @@ export default function CopyWeekScreen({ navigation }) {
   const { requestConfirmation, showToast } = useFeedback();
   const copyWeek = useCopyWeek();
   const month = getMonth(useDateParam());
+  const [result, setResult] = useState(null);
   const form = useForm({ defaultValues: { sourceWeekStart: null, targetWeekStart: null } });
 
   const buildOptions = (...months) =>
@@ -50,19 +51,18 @@ export default function CopyWeekScreen({ navigation }) {
         cancelLabel: t('menuAdmin.keepDrafts'),
         isDestructive: true,
       });
-      return copyWeek({ ...weeks, replaceDrafts });
+      return replaceDrafts === null ? null : copyWeek({ ...weeks, replaceDrafts });
     }
   }
 
-  const [result, setResult] = useState(null);
   const submit = useFormSubmit(form, async (weeks) => {
     setResult(null);
-    const { copiedDates, skippedDays } = await copyAfterAskingAboutDrafts(weeks);
-    if (copiedDates.length > 0 && skippedDays.length === 0) {
-      showToast(t('menuAdmin.copied', { count: copiedDates.length }));
+    const response = await copyAfterAskingAboutDrafts(weeks);
+    if (response?.copiedDates.length > 0 && response.skippedDays.length === 0) {
+      showToast(t('menuAdmin.copied', { count: response.copiedDates.length }));
       navigation.goBack();
     } else {
-      setResult({ copiedDates, skippedDays });
+      setResult(response);
     }
   });
 

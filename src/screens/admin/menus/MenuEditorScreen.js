@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import MenuEditor from './MenuEditor';
@@ -20,7 +21,11 @@ export default function MenuEditorScreen() {
   const menuDay = menusQuery.data?.find((candidate) => candidate.date === date);
   // Starting from the cached copy would cause a conflict whenever that copy is outdated.
   const isRefreshingCopy = menusQuery.isFetching && !menusQuery.isFetchedAfterMount;
-  const status = isRefreshingCopy ? 'loading' : load.status;
+  const [hasOpened, setHasOpened] = useState(false);
+  const status = isRefreshingCopy && !hasOpened ? 'loading' : load.status;
+  if (status === 'ready' && !hasOpened) {
+    setHasOpened(true);
+  }
   return (
     <Screen>
       <Header

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import Banner from '../../../components/Banner';
 import Field from '../../../components/Field';
 import PrintButtons from '../../../components/PrintButtons';
 import Row from '../../../components/Row';
@@ -11,6 +12,9 @@ export default function LetterButtons({ students }) {
   const { school } = useProfile();
   return (
     <Field label={t('letters.label', { count: students.length })}>
+      {students.length > 1 && (
+        <Banner icon="file-outline" tone="warning" message={t('letters.singleSided')} />
+      )}
       <Row gap="sm" wrap>
         <PrintButtons
           fileName={t('letters.fileName')}

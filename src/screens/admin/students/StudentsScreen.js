@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -46,6 +47,8 @@ export default function StudentsScreen({ navigation }) {
   const selection = new Set(selectedIds);
   const areAllSelected = students.every(({ id }) => selection.has(id));
   const emptyKey = filters.archived || studentsQuery.data?.length > 0 ? 'noMatches' : 'empty';
+
+  usePreventRemove(isSelecting, () => setSelectedIds(null));
 
   function changeFilters(changes) {
     // A selection survives a search, but not a change to another set of students.

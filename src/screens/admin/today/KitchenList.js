@@ -6,6 +6,7 @@ import DietBadges from '../../../components/DietBadges';
 import Hint from '../../../components/Hint';
 import ListRow from '../../../components/ListRow';
 import SectionTitle from '../../../components/SectionTitle';
+import { joinDetails } from '../../../utils/text';
 
 export default function KitchenList({ rows, hasMenu }) {
   const { t } = useTranslation();
@@ -16,7 +17,7 @@ export default function KitchenList({ rows, hasMenu }) {
       <Card gap="sm">
         {rows.length === 0 && <Hint>{t('today.emptyKitchenList')}</Hint>}
         {rows.map(({ student, conflicts }) => (
-          <ListRow key={student.id} title={student.name} subtitle={student.classroomName}>
+          <ListRow key={student.id} title={joinDetails(student.name, student.classroomName)}>
             <DietBadges student={student} conflicts={conflicts} />
           </ListRow>
         ))}
