@@ -135,5 +135,23 @@ export const MONITOR_SCENES = {
     await phone.tapRadio(t('notices.categories.ate_little'));
     await phone.tapButton(t('common.back'));
   },
+  async 'rejected-records'({ openApp, school, t }) {
+    const student = await school.createStudent(LONG_NAME);
+    const phone = await openApp(`/classrooms/${school.classroom.id}/attendance`, {
+      user: school.monitor,
+    });
+    await phone.setOffline(true);
+    await phone.tapButton(t('attendance.markAllPresent'));
+    await phone.tapButton(t('common.save'));
+    await school.callAsAdmin('PATCH', `/students/${student.id}`, { diningEnrolled: false });
+    await phone.setOffline(false);
+    await phone.getText(t('attendance.rejected.review')).click();
+  },
+  async 'home-empty'({ openApp, school }) {
+    await school.callAsAdmin('DELETE', `/classrooms/${school.classroom.id}`);
+    await openApp('/', { user: school.monitor });
+  },
+  menus: ({ openApp }) => openApp('/menus'),
+  profile: ({ openApp }) => openApp('/profile'),
   'sent-notices': ({ openApp }) => openApp('/notices'),
 };
