@@ -1,7 +1,7 @@
 // Each validator returns the same error code as the server, or undefined for a valid value.
 import { countCodePoints } from '../utils/text';
 
-export const MAX_NAME_LENGTH = 200;
+const MAX_NAME_LENGTH = 200;
 
 export function validateRequired(value) {
   return value?.trim() ? undefined : 'required';
