@@ -1,7 +1,10 @@
+from dataclasses import replace
+
 import pytest
 import socketio
 
 from mantel_dev.factories import create_student
+from tests.support.live_server import run_live_server
 from tests.support.requests import send_dining_note, send_school_notice, update_student
 
 
@@ -72,3 +75,21 @@ def test_moved_parent_gets_only_the_new_classroom(
     send_school_notice(admin_client, "classroom", other_classroom)
 
     assert [item["targetName"] for item in parent_socket.drain_payloads("notice:new")] == ["2B"]
+
+
+def test_connection_is_refused_while_the_database_is_down(
+    services, settings, parent_client, tmp_path
+):
+    settings = settings.model_copy(update={"database_url": f"postgresql:///mantel?host={tmp_path}"})
+    token = parent_client.headers["Authorization"].removeprefix("Bearer ")
+    refusals = []
+    client = socketio.Client(reconnection=False, handle_sigint=False)
+    client.on("connect_error", refusals.append)
+
+    with (
+        run_live_server(replace(services, settings=settings)) as url,
+        pytest.raises(socketio.exceptions.ConnectionError),
+    ):
+        client.connect(url, auth={"token": token}, transports=["websocket"], wait_timeout=3)
+
+    assert refusals == [{"message": "service_unavailable"}]

@@ -1,5 +1,6 @@
 import anyio
 import socketio
+from sqlalchemy.exc import OperationalError
 
 from mantel.auth.sessions import authenticate_token
 from mantel.core.errors import DomainError
@@ -35,6 +36,9 @@ def create_socket_server(services: Services) -> socketio.AsyncServer:
                 )
         except DomainError as error:
             raise socketio.exceptions.ConnectionRefusedError(error.code) from None
+        except OperationalError:
+            # Without a refusal, the client would wait for the handshake and never retry.
+            raise socketio.exceptions.ConnectionRefusedError("service_unavailable") from None
         await server.enter_room(socket_id, get_session_room(auth_session.id))
 
     server.on("connect", handle_connect)
