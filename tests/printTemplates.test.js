@@ -25,3 +25,9 @@ it('leaves no markup character in any interpolated string', () => {
     }),
   );
 });
+
+it('puts a blank page between letters for double-sided printing', () => {
+  const source = renderRegistrationLetters(t, school, [HUGO, LUCIA], { isDuplex: true });
+
+  expect(source).toMatch(/Hugo.*<section>&nbsp;<\/section>.*Lucía/s);
+});

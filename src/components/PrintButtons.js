@@ -7,7 +7,9 @@ import { useAction } from '../hooks/useAction';
 export default function PrintButtons({ fileName, renderHtml }) {
   const { t } = useTranslation();
   const { printer } = useServices();
-  const print = useAction(() => printer.printHtml(renderHtml()));
+  const print = useAction(() =>
+    printer.printHtml(renderHtml({ isDuplex: printer.isDuplexByDefault })),
+  );
   const share = useAction(() => printer.sharePdf(`${fileName}.pdf`, renderHtml()));
   return (
     <>

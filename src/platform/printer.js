@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
 
 import { sharing } from './sharing';
 
@@ -11,6 +12,9 @@ const PAGE_OPTIONS = {
 };
 
 export const printer = {
+  // expo-print opens the iOS print dialog with double-sided printing on.
+  isDuplexByDefault: Platform.OS === 'ios',
+
   async printHtml(html) {
     try {
       await printAsync({ html, ...PAGE_OPTIONS });

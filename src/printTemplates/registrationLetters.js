@@ -21,9 +21,12 @@ function renderLetter(t, school, student) {
   </section>`;
 }
 
-export function renderRegistrationLetters(t, school, students) {
+/** With `isDuplex`, each letter gets a blank back, so that no sheet has two families' codes. */
+export function renderRegistrationLetters(t, school, students, { isDuplex = false } = {}) {
+  const blankPage = html`<section>&nbsp;</section>`;
+  const letters = students.map((student) => renderLetter(t, school, student));
   return renderPage(
     t('letters.title'),
-    students.map((student) => renderLetter(t, school, student)),
+    isDuplex ? letters.flatMap((letter) => [letter, blankPage]).slice(0, -1) : letters,
   );
 }

@@ -9,7 +9,7 @@ from mantel.imports.cells import CellError
 MAX_TEXT_LENGTH = 500
 
 # Matches any title that mentions allergens or allergies, so that no such column is ignored.
-ALLERGENS_TITLE_PATTERN = ".*(al?( ?l)erg|intoleranc|tra[zc][ae]s).*"
+ALLERGENS_TITLE_PATTERN = ".*(a(l ?)?lerg|intoleranc|tra[zc][ae]s).*"
 
 NAME_PATTERNS = {
     Allergen.GLUTEN: "(cereale?s (con|amb|que contienen|containing) )?gluten"

@@ -18,7 +18,7 @@ export default function LetterButtons({ students }) {
       <Row gap="sm" wrap>
         <PrintButtons
           fileName={t('letters.fileName')}
-          renderHtml={() => renderRegistrationLetters(t, school, students)}
+          renderHtml={(options) => renderRegistrationLetters(t, school, students, options)}
         />
       </Row>
     </Field>
