@@ -4,6 +4,7 @@ import { useCalendarQuery } from './school';
 import { useApiMutation } from './useApiMutation';
 import * as menusApi from '../api/menus';
 import { useApiClient } from '../contexts/SessionContext';
+import { findByDate } from '../utils/collections';
 import { getMonth } from '../utils/dates';
 import { findClosure } from '../utils/schoolDays';
 
@@ -21,9 +22,8 @@ export function useMenuMonthQuery(month, select) {
 export function useMenuDayQuery(date) {
   const calendar = useCalendarQuery().data;
   const isInClosure = calendar && findClosure(calendar, date);
-  return useMenuMonthQuery(
-    getMonth(date),
-    (menuDays) => menuDays.find((menuDay) => menuDay.date === date && !isInClosure) ?? null,
+  return useMenuMonthQuery(getMonth(date), (menuDays) =>
+    isInClosure ? null : (findByDate(menuDays, date) ?? null),
   );
 }
 

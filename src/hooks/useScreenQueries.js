@@ -42,10 +42,14 @@ export function useLoadState(queries) {
   };
 }
 
-/** Like `useLoadState`, and also refetches `queries` whenever the screen gains focus. */
-export function useScreenQueries(...queries) {
+export function useRefetchOnFocus(...queries) {
   const navigation = useNavigation();
   const handleFocus = useEffectEvent(() => refetchQueries(queries));
   useEffect(() => navigation.addListener('focus', () => handleFocus()), [navigation]);
+}
+
+/** Like `useLoadState`, and also refetches `queries` whenever the screen gains focus. */
+export function useScreenQueries(...queries) {
+  useRefetchOnFocus(...queries);
   return useLoadState(queries);
 }

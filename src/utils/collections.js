@@ -15,3 +15,7 @@ export function getChangedValues(values, initialValues) {
 export function flattenPages(data) {
   return data?.pages.flatMap((page) => page.items) ?? [];
 }
+
+export function findByDate(items, date) {
+  return items.find((item) => item.date === date);
+}

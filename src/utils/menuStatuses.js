@@ -1,3 +1,4 @@
+import { findByDate } from './collections';
 import { getMonthRange, listDates } from './dates';
 import { isSchoolDay } from './schoolDays';
 
@@ -5,7 +6,7 @@ import { isSchoolDay } from './schoolDays';
 export function listMenuStatuses(month, calendar, menuDays) {
   return listDates(getMonthRange(month))
     .map((date) => {
-      const menuDay = menuDays.find((candidate) => candidate.date === date);
+      const menuDay = findByDate(menuDays, date);
       return { date, menuDay, status: menuDay?.courses.length > 0 ? menuDay.status : 'empty' };
     })
     .filter(({ date, menuDay }) => menuDay || isSchoolDay(calendar, date));

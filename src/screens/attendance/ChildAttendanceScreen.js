@@ -17,6 +17,7 @@ import { useScreenQueries } from '../../hooks/useScreenQueries';
 import { useVisibleMonth } from '../../hooks/useVisibleMonth';
 import { absenceReportSymbol, attendanceSymbols } from '../../theme/symbols';
 import { hasAbsenceReport } from '../../utils/absences';
+import { findByDate } from '../../utils/collections';
 
 export default function ChildAttendanceScreen({ navigation, route }) {
   const { studentId } = route.params;
@@ -38,7 +39,7 @@ export default function ChildAttendanceScreen({ navigation, route }) {
     recordsQuery.data?.filter((record) => record.state === state).length;
 
   function getCellProps(date) {
-    const record = recordsQuery.data.find((candidate) => candidate.date === date);
+    const record = findByDate(recordsQuery.data, date);
     if (record) {
       return getStateMarker(record.state);
     }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import DishAllergenBadges from './DishAllergenBadges';
 import NutritionLine from './NutritionLine';
-import AllergenBadge from '../../components/AllergenBadge';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Hint from '../../components/Hint';
@@ -35,13 +35,7 @@ export default function DishCard({ dish, child }) {
           <NutritionLine dish={dish} />
           <Row gap="xs" wrap>
             {dish.allergens.length === 0 && <Hint>{t('menus.noAllergens')}</Hint>}
-            {dish.allergens.map((allergen) => (
-              <AllergenBadge
-                key={allergen}
-                allergen={allergen}
-                isFlagged={flaggedAllergens.includes(allergen)}
-              />
-            ))}
+            <DishAllergenBadges dish={dish} flaggedAllergens={flaggedAllergens} />
           </Row>
           {isFlagged && (
             <AppText variant="label" weight="bold" color="danger">

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import AllergenBadge from '../../components/AllergenBadge';
+import DishAllergenBadges from './DishAllergenBadges';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
@@ -26,13 +26,7 @@ export default function DishSummaryRow({ dish, child }) {
         </AppText>
       </Row>
       <Row gap="xs" wrap style={styles.group}>
-        {dish.allergens.map((allergen) => (
-          <AllergenBadge
-            key={allergen}
-            allergen={allergen}
-            isFlagged={flaggedAllergens.includes(allergen)}
-          />
-        ))}
+        <DishAllergenBadges dish={dish} flaggedAllergens={flaggedAllergens} />
       </Row>
     </Row>
   );

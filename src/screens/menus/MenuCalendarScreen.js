@@ -17,6 +17,7 @@ import { useScreenQueries } from '../../hooks/useScreenQueries';
 import { useVisibleMonth } from '../../hooks/useVisibleMonth';
 import { closureSymbol } from '../../theme/symbols';
 import { hasConflict } from '../../utils/allergens';
+import { findByDate } from '../../utils/collections';
 import { findClosure } from '../../utils/schoolDays';
 import { getFirstName } from '../../utils/text';
 
@@ -53,7 +54,7 @@ export default function MenuCalendarScreen({ navigation }) {
   };
 
   function getMarker(date) {
-    const menuDay = menuDays.find((candidate) => candidate.date === date);
+    const menuDay = findByDate(menuDays, date);
     if (menuDay) {
       return hasConflict(menuDay, child) ? markers.flagged : markers.published;
     }

@@ -12,7 +12,7 @@ from mantel.auth.models import AuthAttempt
 from mantel.core.codes import hash_code
 from mantel.core.errors import DomainError, RateLimitError
 
-WINDOW = timedelta(minutes=15)
+ATTEMPT_WINDOW = timedelta(minutes=15)
 # One subject, such as an email, on one network address. It is far below the other two limits, so
 # one family cannot lock out its Wi-Fi and one stranger cannot lock out an account.
 MAX_ATTEMPTS_PER_SUBJECT_AND_ADDRESS = 10
@@ -54,7 +54,8 @@ class Throttle:
         )
         if self.session.scalar(statement):
             raise RateLimitError(
-                "too_many_attempts", f"Attempt limit reached within {WINDOW.seconds} seconds"
+                "too_many_attempts",
+                f"Attempt limit reached within {ATTEMPT_WINDOW.seconds} seconds",
             )
 
     def record_attempt(self, subject: str) -> None:
@@ -62,7 +63,7 @@ class Throttle:
             AuthAttempt(
                 subject_hash=self._hash_key(subject),
                 address_hash=self._hash_key(self.client_address),
-                expires_at=self.now + WINDOW,
+                expires_at=self.now + ATTEMPT_WINDOW,
             )
         )
         self.session.commit()

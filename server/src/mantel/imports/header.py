@@ -48,6 +48,10 @@ class TableLayout:
         return [group[0] for group in self.required_groups if fields.isdisjoint(group)]
 
 
+def has_text(cells: Sequence[str], index: int) -> bool:
+    return index < len(cells) and cells[index] != ""
+
+
 class Header:
     def __init__(self, titles: list[str], layout: TableLayout) -> None:
         self._titles = titles
@@ -66,9 +70,7 @@ class Header:
 
     def get_cells_by_field(self, cells: list[str]) -> dict[str, str]:
         return {
-            field_name: ", ".join(
-                cells[index] for index in indexes if any(cells[index : index + 1])
-            )
+            field_name: ", ".join(cells[index] for index in indexes if has_text(cells, index))
             for field_name, indexes in self._indexes_by_field.items()
         }
 
@@ -78,7 +80,7 @@ class Header:
         An unquoted comma moves the rest of an allergen list into the next column.
         """
         for index, text in enumerate(cells):
-            is_untitled = not any(self._titles[index : index + 1])
+            is_untitled = not has_text(self._titles, index)
             if text and is_untitled and index > self._first_title_index:
                 return True
             follows_allergens = index - 1 in self._indexes_by_field.get(ALLERGENS_FIELD, [])

@@ -18,7 +18,7 @@ import { buildScopeOptions } from '../../../forms/options';
 import { useClassroomsQuery } from '../../../hooks/classrooms';
 import { useExportPreviewQuery, useExportsQuery } from '../../../hooks/exports';
 import { useExportRun } from '../../../hooks/useExportRun';
-import { useScreenQueries } from '../../../hooks/useScreenQueries';
+import { useRefetchOnFocus, useScreenQueries } from '../../../hooks/useScreenQueries';
 import { getMonth, shiftMonth } from '../../../utils/dates';
 
 const MONTH_OPTION_COUNT = 25;
@@ -32,7 +32,7 @@ export default function ExportScreen() {
   const exportsQuery = useExportsQuery();
   const previewQuery = useExportPreviewQuery(scope);
   const load = useScreenQueries(classroomsQuery, exportsQuery);
-  useScreenQueries(previewQuery);
+  useRefetchOnFocus(previewQuery);
   const { startExport, isExporting, shareRun } = useExportRun(
     scope,
     exportsQuery.data,

@@ -16,6 +16,7 @@ import { useCalendarQuery } from '../../../hooks/school';
 import { useScreenQueries } from '../../../hooks/useScreenQueries';
 import { useVisibleMonth } from '../../../hooks/useVisibleMonth';
 import { closureSymbol, menuStatusSymbols } from '../../../theme/symbols';
+import { findByDate } from '../../../utils/collections';
 import { listMenuStatuses } from '../../../utils/menuStatuses';
 import { findClosure } from '../../../utils/schoolDays';
 import MenuDayRow from '../../menus/MenuDayRow';
@@ -39,7 +40,7 @@ export default function AdminMenusScreen({ navigation }) {
   const openEditor = (date) => navigation.navigate('MenuEditor', { date });
 
   function getCellProps(date) {
-    const day = days.find((candidate) => candidate.date === date);
+    const day = findByDate(days, date);
     if (day) {
       return { ...getMarker(day.status), onPress: () => openEditor(date) };
     }

@@ -9,6 +9,7 @@ import { useFormatters } from '../../../contexts/ProfileContext';
 import { useMenuMonthQuery } from '../../../hooks/menus';
 import { useDateParam } from '../../../hooks/useDateParam';
 import { useScreenQueries } from '../../../hooks/useScreenQueries';
+import { findByDate } from '../../../utils/collections';
 import { getMonth } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 
@@ -18,7 +19,7 @@ export default function MenuEditorScreen() {
   const date = useDateParam();
   const menusQuery = useMenuMonthQuery(getMonth(date));
   const load = useScreenQueries(menusQuery);
-  const menuDay = menusQuery.data?.find((candidate) => candidate.date === date);
+  const menuDay = findByDate(menusQuery.data ?? [], date);
   // Starting from the cached copy would cause a conflict whenever that copy is outdated.
   const isRefreshingCopy = menusQuery.isFetching && !menusQuery.isFetchedAfterMount;
   const [hasOpened, setHasOpened] = useState(false);
